@@ -1,0 +1,24 @@
+// Constructing an Intl formatter costs far more than using one, and a list formats on every row.
+const formatters = new Map();
+
+function getFormatter(type, locale, options) {
+  const key = JSON.stringify([type, locale, options]);
+  if (!formatters.has(key)) {
+    formatters.set(key, new Intl[type](locale, options));
+  }
+  return formatters.get(key);
+}
+
+export function formatNumber(value, locale, options) {
+  return getFormatter("NumberFormat", locale, options).format(value);
+}
+
+/** Returns the ASCII decimal separator of `locale`. */
+export function getDecimalSeparator(locale) {
+  return formatNumber(1.5, locale).includes(",") ? "," : ".";
+}
+
+/** Formats with the Gregorian calendar, which is not the default of every locale (ar-SA). */
+export function formatDateTime(instant, locale, options) {
+  return getFormatter("DateTimeFormat", `${locale}-u-ca-gregory`, options).format(instant);
+}

@@ -1,0 +1,29 @@
+// Replaces only the libraries that need a native runtime or native layout.
+import "react-native-gesture-handler/jestSetup";
+
+import { configure } from "@testing-library/react-native";
+
+// Covers the cold start of an emulated function.
+configure({ asyncUtilTimeout: 20_000 });
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+
+jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+
+jest.mock("@gorhom/bottom-sheet", () => require("./bottomSheetMock"));
+
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ width: 390, height: 1200 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 1200 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));

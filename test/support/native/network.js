@@ -1,0 +1,19 @@
+// Gives the Firebase SDK a real fetch and XMLHttpRequest, so that it reaches the emulators.
+import { Agent } from "node:http";
+
+import NodeXmlHttpRequest from "xhr2";
+
+// With keep-alive, a request can stall on a socket that the emulator has closed.
+const httpAgent = new Agent({ keepAlive: false });
+NodeXmlHttpRequest.nodejsSet({ httpAgent });
+
+class XmlHttpRequest extends NodeXmlHttpRequest {
+  // xhr2 warns about the empty string that Firestore passes as the body of a GET.
+  send(body) {
+    super.send(body || null);
+  }
+}
+
+Object.assign(globalThis, globalThis.nodeFetchGlobals, { XMLHttpRequest: XmlHttpRequest });
+
+afterAll(() => httpAgent.destroy());
