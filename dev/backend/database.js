@@ -1,0 +1,52 @@
+// Access to the Firestore emulator that bypasses the rules. The lite SDK needs only fetch, so this
+// module also loads in the React Native test environment, where firebase-admin does not.
+import { initializeApp } from "firebase/app";
+import {
+  collection,
+  connectFirestoreEmulator,
+  doc,
+  getDoc,
+  getDocs,
+  getFirestore,
+  query,
+  where,
+  writeBatch,
+} from "firebase/firestore/lite";
+
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from "../settings.js";
+
+const MAX_BATCH_SIZE = 500;
+
+const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, "emulator-owner"));
+connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore, { mockUserToken: "owner" });
+
+/** Returns null when the document does not exist. */
+export async function readDocument(path) {
+  const snapshot = await getDoc(doc(firestore, path));
+  return snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null;
+}
+
+/** @param filters Field values that each result must equal. */
+export async function listDocuments(collectionPath, filters = {}) {
+  const constraints = Object.entries(filters).map(([field, value]) => where(field, "==", value));
+  const snapshot = await getDocs(query(collection(firestore, collectionPath), ...constraints));
+  return snapshot.docs.map((result) => ({ ...result.data(), id: result.id }));
+}
+
+/** Merges each of `documents` into the document of `collectionPath` that has its `id`. */
+export async function mergeDocuments(collectionPath, documents) {
+  for (let offset = 0; offset < documents.length; offset += MAX_BATCH_SIZE) {
+    const batch = writeBatch(firestore);
+    for (const { id, ...fields } of documents.slice(offset, offset + MAX_BATCH_SIZE)) {
+      batch.set(doc(firestore, collectionPath, id), fields, { merge: true });
+    }
+    await batch.commit();
+  }
+}
+
+export async function clearDatabase() {
+  const origin = `http://${LOOPBACK_HOST}:${PORTS.firestore}`;
+  await fetch(`${origin}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`, {
+    method: "DELETE",
+  });
+}
