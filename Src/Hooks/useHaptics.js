@@ -1,0 +1,5 @@
+import * as haptics from "../Services/Device/haptics";
+
+export function useHaptics() {
+  return haptics;
+}

@@ -1,0 +1,3 @@
+import productionConfig from "../app.config.js";
+
+export default { ...productionConfig, platforms: [...productionConfig.platforms, "web"] };
