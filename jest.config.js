@@ -59,6 +59,7 @@ module.exports = {
     createNodeProject("functions", "test/functions"),
     createNativeProject("ios", "test/acceptance", "ios"),
     createNativeProject("android", "test/acceptance", "android"),
+    createNativeProject("faults", "test/faults", "ios"),
     createNodeProject("browser", "test/browser"),
     createNodeProject("project", "test/project"),
   ],

@@ -6,6 +6,7 @@ export const PORTS = {
   auth: 9099,
   firestore: 8080,
   functions: 5001,
+  hub: 4400,
   smtp: 2525,
   expo: 8081,
   webExport: 8082,

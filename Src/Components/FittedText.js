@@ -3,13 +3,19 @@ import AppText from "./AppText";
 
 const MIN_FONT_SIZE = 11;
 
-/** Shrinks text that is longer than `fittingLength` characters. An amount is never truncated. */
+/** Lets an amount wrap between its symbol and its number. Spaces between digits stay unbreakable. */
+function allowWrapAtSymbol(amountText) {
+  return amountText.replace(/(\D)\u00A0/, "$1 ").replace(/\u00A0(\D)/, " $1");
+}
+
+/** Shrinks an amount that is longer than `fittingLength` characters. It is never truncated. */
 export default function FittedText({ variant, fittingLength, children, ...props }) {
-  const scale = Math.min(1, fittingLength / children.length);
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.floor(TEXT_VARIANTS[variant].fontSize * scale));
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const scale = Math.max(MIN_FONT_SIZE / fontSize, Math.min(1, fittingLength / children.length));
+  const style = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (
-    <AppText isCompact variant={variant} style={{ fontSize }} {...props}>
-      {children}
+    <AppText isCompact variant={variant} style={style} {...props}>
+      {allowWrapAtSymbol(children)}
     </AppText>
   );
 }

@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     marginHorizontal: SPACING.gutter,
     marginTop: SPACING.lg,
+    marginBottom: SPACING.xs,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.card,
     backgroundColor: COLORS.track,

@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
 import { useErrorBoundary } from "react-error-boundary";
+import { useDispatch } from "react-redux";
 
+import { refreshOwnMembership } from "../Store/thunks";
 import { isPermissionDenied } from "../Utils/errors";
 import { useDependencies } from "./useDependencies";
 
@@ -8,10 +10,15 @@ import { useDependencies } from "./useDependencies";
 export function useListenerErrorHandler(poolId) {
   const { firebase } = useDependencies();
   const { showBoundary } = useErrorBoundary();
+  const dispatch = useDispatch();
   return (error) => {
-    // Sign-out ends every listener, and leaving a pool ends that pool's.
-    const isExpected = !firebase.auth.currentUser || (poolId && isPermissionDenied(error));
-    if (!isExpected) showBoundary(error);
+    // Sign-out ends every listener.
+    if (!firebase.auth.currentUser) return;
+    if (poolId && isPermissionDenied(error)) {
+      dispatch(refreshOwnMembership(poolId)).catch(showBoundary);
+    } else {
+      showBoundary(error);
+    }
   };
 }
 

@@ -1,11 +1,13 @@
 import { randomUUID } from "expo-crypto";
 
 import { signOutUser } from "../Services/Firebase/authService";
+import { fetchMembership } from "../Services/Firebase/poolService";
 import { clearDeliveredNotifications } from "../Services/Notifications/chatNotifications";
 import { reconcileReminders } from "../Services/Notifications/reminderNotifications";
 import { selectContribution } from "./Selectors/contributionSelectors";
 import { selectUserId } from "./Selectors/sessionSelectors";
 import { pendingInviteCleared } from "./Slices/deviceSlice";
+import { ownMembershipReceived } from "./Slices/homeSlice";
 import { actionQueued, queueCleared } from "./Slices/queueSlice";
 import { authRestored } from "./Slices/runtimeSlice";
 import { userChanged } from "./Slices/sessionSlice";
@@ -47,6 +49,14 @@ export function applyAuthState(userId) {
       dependencies.sharing.deleteSharedFiles();
     }
     dispatch(authRestored());
+  };
+}
+
+/** Finds out why a pool's listener was denied: the user has left it or has been removed. */
+export function refreshOwnMembership(poolId) {
+  return async (dispatch, getState, { firebase }) => {
+    const userId = selectUserId(getState());
+    dispatch(ownMembershipReceived(await fetchMembership(firebase, { poolId, userId })));
   };
 }
 

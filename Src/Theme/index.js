@@ -13,7 +13,7 @@ export const COLORS = {
   warning: "#B45309",
   danger: "#C62828",
   textOnNavy: "#DCE5F2",
-  surfaceOnNavy: "rgba(255, 255, 255, 0.1)",
+  surfaceOnNavy: "#355A8E",
   controlOnNavy: "rgba(255, 255, 255, 0.18)",
   lineOnNavy: "rgba(255, 255, 255, 0.28)",
   scrim: "rgba(21, 47, 92, 0.94)",

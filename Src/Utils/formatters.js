@@ -9,6 +9,8 @@ import { isolateText } from "@rondara/functions/domain/languages";
 import { formatAmount } from "@rondara/functions/domain/money";
 import { countDaysUntilDue } from "@rondara/functions/domain/rounds";
 
+const NEARBY_DAY_COUNT = 182;
+
 const DATE_STYLES = {
   short: { month: "short", day: "numeric" },
   weekday: { weekday: "short", month: "short", day: "numeric" },
@@ -18,9 +20,9 @@ const DATE_STYLES = {
 };
 
 function createDateFormatters({ t, locale, today }) {
-  /** A date outside the current year always shows its year. */
+  /** A distant date shows its year in every style. */
   function formatDate(date, style = "short") {
-    const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : "numeric";
+    const year = Math.abs(countDaysBetween(today, date)) > NEARBY_DAY_COUNT ? "numeric" : undefined;
     return formatCalendarDate(date, locale, { year, ...DATE_STYLES[style] });
   }
 
@@ -82,6 +84,8 @@ function createNameFormatters({ t, userId }) {
 
 export function createFormatters(context) {
   const { t, language, locale } = context;
+  // Beside Arabic-Indic digits, a middle dot reads as a zero.
+  const phraseSeparator = language === "ar" ? " – " : " · ";
   const formatMoney = (amountMinorUnits, currency) =>
     formatAmount(amountMinorUnits, { currency, locale });
 
@@ -97,6 +101,6 @@ export function createFormatters(context) {
       phrases
         .filter(Boolean)
         .map((phrase) => isolateText(phrase, language))
-        .join(" · "),
+        .join(phraseSeparator),
   };
 }

@@ -14,6 +14,7 @@ import {
 } from "firebase/firestore/lite";
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from "../settings.js";
+import { waitUntil } from "./polling.js";
 
 const MAX_BATCH_SIZE = 500;
 
@@ -49,4 +50,29 @@ export async function clearDatabase() {
   await fetch(`${origin}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`, {
     method: "DELETE",
   });
+}
+
+/** For bulk writes, where the emulator would start a process for each triggered function. */
+export async function runWithoutTriggers(writeDocuments) {
+  const callHub = (command) =>
+    fetch(`http://${LOOPBACK_HOST}:${PORTS.hub}/functions/${command}`, { method: "PUT" });
+  await callHub("disableBackgroundTriggers");
+  try {
+    await writeDocuments();
+  } finally {
+    await callHub("enableBackgroundTriggers");
+  }
+}
+
+export async function resetRateLimits() {
+  const rateLimits = await listDocuments("rateLimits");
+  await mergeDocuments(
+    "rateLimits",
+    rateLimits.map(({ id }) => ({ id, count: 0 })),
+  );
+}
+
+export function waitForOutbox() {
+  const unsentQuery = query(collection(firestore, "emails"), where("nextAttemptAt", ">", 0));
+  return waitUntil(async () => (await getDocs(unsentQuery)).empty, "an empty email outbox");
 }

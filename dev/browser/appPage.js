@@ -11,6 +11,10 @@ export const APP_URL = process.env.APP_URL ?? `http://${LOOPBACK_HOST}:${PORTS.w
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 const LONG_PRESS_MS = 800;
+const UNSUBSCRIBE_DELAY_MS = 1000;
+const SCROLL_SETTLE_MS = 150;
+const SCROLL_STEP = 250;
+const MAX_SCROLL_STEPS = 40;
 
 export class AppPage {
   /** Opens the app in a browser context of its own, like a separate phone. */
@@ -48,12 +52,33 @@ export class AppPage {
     return this.getControl("button", key, values).click();
   }
 
-  /** Presses a button whose label starts with text that is not a translation, such as a name. */
+  /** Finds a button whose label starts with text that is not a translation, such as a name. */
+  getRow(text) {
+    return this.page.getByRole("button", { name: new RegExp(`^${text}`) }).first();
+  }
+
   pressRow(text) {
-    return this.page
-      .getByRole("button", { name: new RegExp(`^${text}`) })
-      .last()
-      .click();
+    return this.getRow(text).click();
+  }
+
+  async scrollBy(distance) {
+    const { width, height } = this.page.viewportSize();
+    await this.page.mouse.move(width / 2, height * 0.7);
+    await this.page.mouse.wheel(0, distance);
+    await this.page.waitForTimeout(SCROLL_SETTLE_MS);
+  }
+
+  /** Scrolls a virtualized list from its top until the row is rendered. */
+  async scrollToRow(text) {
+    await this.scrollBy(-MAX_SCROLL_STEPS * SCROLL_STEP);
+    for (
+      let step = 0;
+      step < MAX_SCROLL_STEPS && !(await this.getRow(text).isVisible());
+      step += 1
+    ) {
+      await this.scrollBy(SCROLL_STEP);
+    }
+    await this.getRow(text).scrollIntoViewIfNeeded();
   }
 
   longPressText(text) {
@@ -102,6 +127,13 @@ export class AppPage {
     return this.page.context().setOffline(isOffline);
   }
 
+  async recordOwnShare() {
+    await this.pressButton("send.action");
+    await this.waitForText("send.method");
+    await this.pressButton("send.action");
+    await this.waitForSheetToClose();
+  }
+
   async requestCode(email) {
     await this.fillField("welcome.email", email);
     await this.pressButton("welcome.sendCode");
@@ -110,6 +142,17 @@ export class AppPage {
   async signIn(email) {
     await this.requestCode(email);
     await this.fillField("signInCode.label", await takeSignInCode(email));
+  }
+
+  /** Signing out ends the listeners, whose queries the emulator would rerun on every later write. */
+  async signOutAndClose() {
+    await this.openTab("navigation.settings");
+    await this.pressButton("settings.signOut");
+    await this.waitForText("signOut.clearsPhone");
+    await this.pressButton("settings.signOut");
+    await this.waitForText("welcome.email");
+    await this.page.waitForTimeout(UNSUBSCRIBE_DELAY_MS);
+    await this.page.close();
   }
 
   async completeProfile(displayName, birthDate = "1990-04-12") {

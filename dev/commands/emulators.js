@@ -25,7 +25,11 @@ function writeFunctionSettings() {
 function writeEmulatorConfig({ host = LOOPBACK_HOST, extraCodebases = [] }) {
   const config = JSON.parse(readFileSync("firebase.json", "utf8"));
   config.functions = [config.functions, ...extraCodebases];
-  config.emulators = { ui: { enabled: false }, singleProjectMode: false };
+  config.emulators = {
+    hub: { host: LOOPBACK_HOST, port: PORTS.hub },
+    ui: { enabled: false },
+    singleProjectMode: false,
+  };
   for (const name of EMULATOR_NAMES) {
     config.emulators[name] = { host, port: PORTS[name] };
   }
@@ -34,7 +38,7 @@ function writeEmulatorConfig({ host = LOOPBACK_HOST, extraCodebases = [] }) {
 
 async function requireBackendPrerequisites() {
   requireEmulatorPrograms();
-  await requireFreePorts([...EMULATOR_NAMES, "smtp"]);
+  await requireFreePorts([...EMULATOR_NAMES, "hub", "smtp"]);
 }
 
 function executeWithEmulators(commands, options) {

@@ -5,7 +5,6 @@ import {
   getSeededUser,
   runWithFailingCalls,
   runWithStalledService,
-  scrollDown,
 } from "./sceneTools.js";
 
 async function captureScreen(app, key, name) {
@@ -18,7 +17,7 @@ async function captureIdeas(app) {
   await app.openTab("navigation.ideas");
   await app.capture("ideas");
   await app.pressButton("calendar.nextMonth");
-  await scrollDown(app);
+  await app.scrollBy(2000);
   await app.capture("calendar");
 }
 
@@ -49,7 +48,7 @@ async function captureNewAccount(openApp) {
   const app = await openApp(user);
   await mergeDocuments("users", [{ id: user.id, country: "JO", blockedUserIds: [other.id] }]);
   await app.openTab("navigation.ideas");
-  await scrollDown(app);
+  await app.scrollBy(2000);
   await app.capture("calendar-no-country");
   await app.openTab("navigation.settings");
   await captureScreen(app, "paymentMethods.title", "payment-methods-empty");

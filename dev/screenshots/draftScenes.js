@@ -1,13 +1,7 @@
 import { backdatePool } from "../backend/backdating.js";
 import { callFunction } from "../backend/callables.js";
 import { buildTerms, cancelPool, createDraftPool } from "../backend/pools.js";
-import {
-  captureSheet,
-  getSeededUser,
-  openPool,
-  openPoolMenuItem,
-  scrollDown,
-} from "./sceneTools.js";
+import { captureSheet, getSeededUser, openPool, openPoolMenuItem } from "./sceneTools.js";
 
 async function captureCaptainView(app) {
   await openPool(app, "Wedding fund");
@@ -18,7 +12,7 @@ async function captureCaptainView(app) {
   await captureSheet(app, "draw");
   await app.pressButton("removeMember.action", { name: "Luis Ortega" });
   await captureSheet(app, "remove-member");
-  await scrollDown(app);
+  await app.scrollBy(2000);
   await app.capture("declined-earlier");
   await app.pressButton("start.withMembers", { count: 4 });
   await captureSheet(app, "start");

@@ -2,7 +2,7 @@
 import { mkdirSync } from "node:fs";
 import { parseArgs } from "node:util";
 
-import { listDocuments, mergeDocuments } from "../backend/database.js";
+import { listDocuments, mergeDocuments, resetRateLimits } from "../backend/database.js";
 import { auditPage } from "../browser/accessibilityAudit.js";
 import { AppPage, PHONE_VIEWPORT } from "../browser/appPage.js";
 import { launchBrowser } from "../browser/launch.js";
@@ -65,10 +65,7 @@ async function runScene(browser, { language, country, viewport }, sceneName) {
     if (user) {
       await mergeDocuments("users", [{ id: user.id, locale: language, country }]);
       // The scenes sign the same users in more often than the sign-in rate limit allows.
-      await mergeDocuments(
-        "rateLimits",
-        (await listDocuments("rateLimits")).map(({ id }) => ({ id, count: 0 })),
-      );
+      await resetRateLimits();
       await app.signIn(user.email);
       await app.waitForText("navigation.pools");
     }

@@ -6,7 +6,7 @@ import {
 } from "../backend/pools.js";
 import { createUniqueEmail, findAuthUser } from "../backend/users.js";
 import { takeSignInCode } from "../mail/inbox.js";
-import { captureSheet, runWithFailingCalls, scrollDown } from "./sceneTools.js";
+import { captureSheet, runWithFailingCalls } from "./sceneTools.js";
 
 async function captureSignUp(app, email) {
   await app.waitForText("welcome.email");
@@ -83,7 +83,7 @@ async function captureWizard(app) {
   await app.capture("wizard-dates");
   await app.pressButton("common.continue");
   await app.acceptDisclaimer();
-  await scrollDown(app, -2000);
+  await app.scrollBy(-2000);
   await app.capture("wizard-review");
   await app.pressButton("wizard.create");
   await app.waitForText("members.turnOrder");

@@ -1,18 +1,12 @@
-import {
-  captureSheet,
-  getSeededUser,
-  openPool,
-  openPoolMenuItem,
-  scrollDown,
-} from "./sceneTools.js";
+import { captureSheet, getSeededUser, openPool, openPoolMenuItem } from "./sceneTools.js";
 
 async function captureRounds(app) {
   await app.capture("rounds");
   await app.pressButton("send.action");
   await captureSheet(app, "send");
-  await scrollDown(app, 330);
+  await app.scrollBy(330);
   await app.capture("rounds-collapsed");
-  await app.pressRow("Kwame");
+  await app.pressRow("Kwame.*Nothing in my account");
   await app.capture("receipt");
   await app.goBack();
   await app.pressButton("poolMenu.open");
@@ -33,7 +27,7 @@ async function captureRounds(app) {
 async function captureMembers(app) {
   await app.openTab("pool.tabs.members");
   await app.capture("members");
-  await scrollDown(app, 420);
+  await app.scrollBy(420);
   await app.pressButton("swap.requestWith", { name: "Joy Santos" });
   await captureSheet(app, "swap");
   await app.pressButton("swap.requestWith", { name: "Fatima Diallo" });
@@ -82,7 +76,7 @@ export async function capturePoolScenes(openApp) {
   const app = await openApp(getSeededUser("maya"));
   await app.waitForText("home.nextPot");
   await app.capture("home");
-  await scrollDown(app, 4000);
+  await app.scrollBy(4000);
   await app.capture("home-finished");
   await openPool(app, "Family Tanda");
   await captureRounds(app);

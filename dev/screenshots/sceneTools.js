@@ -20,21 +20,9 @@ export function runWithStalledService(app, serviceName, captureState) {
   return interceptService(app, serviceName, () => {}, captureState);
 }
 
-export async function scrollDown(app, distance = 2000) {
-  const { width, height } = app.page.viewportSize();
-  await app.page.mouse.move(width / 2, height * 0.7);
-  await app.page.mouse.wheel(0, distance);
-}
-
-/** Scrolls Home until the pool's card is rendered, then opens it. */
 export async function openPool(app, poolName) {
-  const card = app.page.getByRole("button", { name: new RegExp(`^${poolName}`) });
-  await scrollDown(app, -5000);
-  for (let attempt = 0; attempt < 20 && !(await card.isVisible()); attempt += 1) {
-    await scrollDown(app, 200);
-    await app.page.waitForTimeout(150);
-  }
-  await card.click();
+  await app.scrollToRow(poolName);
+  await app.pressRow(poolName);
 }
 
 export async function openPoolMenuItem(app, key) {

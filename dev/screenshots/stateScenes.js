@@ -16,11 +16,9 @@ async function captureOfflineStates(app) {
   await app.pressButton("poolMenu.open");
   await app.pressButton("statement.title");
   await captureSheet(app, "statement-offline");
-  await app.pressButton("send.action");
-  await app.waitForText("send.method");
-  await app.pressButton("send.action");
+  await app.recordOwnShare();
   await app.capture("rounds-queued");
-  await app.pressRow(app.t("common.you"));
+  await app.pressButton("status.queued");
   await app.capture("receipt-queued");
   await app.goBack();
   await app.goBack();

@@ -1,5 +1,4 @@
-import { listDocuments } from "../backend/database.js";
-import { waitUntil } from "../backend/polling.js";
+import { waitForOutbox } from "../backend/database.js";
 import { seedFamilyTanda } from "./familyTanda.js";
 import {
   seedCancelledPool,
@@ -9,11 +8,6 @@ import {
   seedThirtySeatPool,
 } from "./otherPools.js";
 import { seedPaymentMethods, seedUsers, setEmailsEnabled } from "./users.js";
-
-async function isOutboxDrained() {
-  const emails = await listDocuments("emails");
-  return emails.every(({ nextAttemptAt }) => nextAttemptAt === null);
-}
 
 export async function seedSampleData() {
   const users = await seedUsers();
@@ -27,6 +21,6 @@ export async function seedSampleData() {
   await seedThirtySeatPool(users);
   await seedDraft(users);
 
-  await waitUntil(isOutboxDrained, "an empty email outbox");
+  await waitForOutbox();
   await setEmailsEnabled(users, true);
 }

@@ -13,10 +13,9 @@ function buildNoteErasure({ payerUserId, note, history }, userId) {
   };
 }
 
-function eraseNotes(userId, roleField) {
-  return writeQueryResults(
-    collections.contributions.where(roleField, "==", userId),
-    (batch, snapshot) => batch.update(snapshot.ref, buildNoteErasure(snapshot.data(), userId)),
+function eraseNotes(userId, contributionsQuery) {
+  return writeQueryResults(contributionsQuery, (batch, snapshot) =>
+    batch.update(snapshot.ref, buildNoteErasure(snapshot.data(), userId)),
   );
 }
 
@@ -37,8 +36,8 @@ async function eraseMessages(userId) {
  */
 export async function purgeUser(userId) {
   await Promise.all([
-    eraseNotes(userId, "payerUserId"),
-    eraseNotes(userId, "recipientUserId"),
+    eraseNotes(userId, collections.contributions.where("payerUserId", "==", userId)),
+    eraseNotes(userId, collections.contributions.where("recipientUserId", "==", userId)),
     eraseMessages(userId),
     deleteQueryResults(collections.chatPrefs.where("userId", "==", userId)),
     writeQueryResults(

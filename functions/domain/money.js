@@ -14,12 +14,14 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])(\d{2,3}\1)*\d{3}$/;
 export function formatAmount(amountMinorUnits, { currency, locale }) {
   const majorUnits = amountMinorUnits / getMinorUnitsPerMajorUnit(currency);
   const fractionDigits = Number.isInteger(majorUnits) ? 0 : getFractionDigits(currency);
-  return formatNumber(majorUnits, locale, {
+  const text = formatNumber(majorUnits, locale, {
     style: "currency",
     currency,
     minimumFractionDigits: fractionDigits,
     maximumFractionDigits: fractionDigits,
   });
+  // Without a left-to-right mark after it, a trailing "US$" displays as "$US" in Arabic.
+  return text.replace(/[A-Z][$£¥]$/, "$&\u200E");
 }
 
 /** Formats minor units as field text that parseAmount reads back to the same value. */

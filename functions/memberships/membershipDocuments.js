@@ -41,16 +41,16 @@ export function buildApprovalFields(user, turnIndex) {
   };
 }
 
-/** A declined or removed user keeps a notice on Home. One who left by choice does not. */
+/** A declined or removed user keeps a preview for the notice on Home. One who left does not. */
 export function buildExitFields(pool, status) {
   const now = Date.now();
   return {
     status,
     turnIndex: null,
-    preview: buildPoolPreview(pool),
+    preview: status === MEMBERSHIP_STATUS.LEFT ? null : buildPoolPreview(pool),
     inviteCode: null,
     paymentMethods: [],
     decidedAt: now,
-    listedUntil: status === MEMBERSHIP_STATUS.LEFT ? 0 : now + CLOSED_LISTING_DURATION_MS,
+    listedUntil: now + CLOSED_LISTING_DURATION_MS,
   };
 }

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.tint,
   },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  text: { flex: 1 },
+  text: { flex: 1, alignItems: "flex-start" },
 });

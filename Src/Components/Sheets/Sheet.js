@@ -15,6 +15,7 @@ function Backdrop(props) {
   return (
     <BottomSheetBackdrop
       {...props}
+      style={[props.style, styles.backdrop]}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel={t("common.close")}
@@ -87,6 +88,7 @@ export default function Sheet({ title, subtitle, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: COLORS.navyDark },
   background: {
     borderTopStartRadius: RADIUS.header,
     borderTopEndRadius: RADIUS.header,

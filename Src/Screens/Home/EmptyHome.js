@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import Button from "../../Components/Button";
 import EmptyState from "../../Components/EmptyState";
@@ -13,6 +13,8 @@ import { listIndexes } from "../../Utils/collections";
 const SEAT_COUNT = 5;
 const SEAT_SIZE = 50;
 const RING_RADIUS = 84;
+// On a shorter screen the picture would push both buttons out of view.
+const MIN_HEIGHT_FOR_PICTURE = 660;
 
 function OpenSeatsPicture() {
   return (
@@ -35,9 +37,11 @@ function OpenSeatsPicture() {
 export default function EmptyHome() {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const hasRoomForPicture = useWindowDimensions().height >= MIN_HEIGHT_FOR_PICTURE;
   return (
     <EmptyState
-      picture={<OpenSeatsPicture />}
+      picture={hasRoomForPicture ? <OpenSeatsPicture /> : null}
+      icon="hand-coin"
       title={t("home.emptyTitle")}
       message={t("home.emptyMessage")}
     >

@@ -52,24 +52,22 @@ function HomeBody({ onSend }) {
   const { t } = useLocale();
   const home = useHome();
   const items = buildHomeItems({ ...home, ...usePendingInvite() });
-  const olderPoolsButton = home.mayHaveOlderPools ? (
-    <Button
-      requiresNetwork
-      variant="link"
-      icon="history"
-      label={t("home.showOlder")}
-      onPress={home.loadOlderPools}
-    />
-  ) : null;
+  const listFooter = (
+    <>
+      {!items.some(({ type }) => type === "pool") && <EmptyHome />}
+      {home.mayHaveOlderPools && (
+        <Button
+          requiresNetwork
+          variant="link"
+          icon="history"
+          label={t("home.showOlder")}
+          onPress={home.loadOlderPools}
+        />
+      )}
+    </>
+  );
 
-  if (items.length === 0) {
-    return (
-      <ScrollBody isCentered>
-        <EmptyHome />
-        {olderPoolsButton}
-      </ScrollBody>
-    );
-  }
+  if (items.length === 0) return <ScrollBody isCentered>{listFooter}</ScrollBody>;
   return (
     <List
       hasGaps
@@ -78,7 +76,7 @@ function HomeBody({ onSend }) {
       getItemType={(item) => item.type}
       renderItem={({ item }) => <HomeItem item={item} onSend={onSend} />}
       ListHeaderComponent={NotificationsBanner}
-      ListFooterComponent={olderPoolsButton}
+      ListFooterComponent={listFooter}
     />
   );
 }

@@ -22,6 +22,7 @@ export function useRingSize() {
 }
 
 function HeroText({ caption, title, detail, children }) {
+  const fitsLargeTitle = useWindowDimensions().width >= 360 && title.length <= 22;
   return (
     <View style={styles.text}>
       <Caption isCompact color={COLORS.textOnNavy}>
@@ -29,7 +30,7 @@ function HeroText({ caption, title, detail, children }) {
       </Caption>
       <AppText
         isCompact
-        variant={title.length > 22 ? "heading" : "title"}
+        variant={fitsLargeTitle ? "title" : "heading"}
         color={COLORS.white}
         numberOfLines={2}
       >

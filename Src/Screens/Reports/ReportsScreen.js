@@ -1,6 +1,7 @@
 import { REPORT_STATUS } from "@rondara/functions/domain/constants";
 import { useState } from "react";
 
+import Button from "../../Components/Button";
 import EmptyState from "../../Components/EmptyState";
 import Header from "../../Components/Header";
 import IconButton from "../../Components/IconButton";
@@ -23,7 +24,18 @@ function ReportList({ status }) {
       message={t(`moderation.empty.${status}`)}
     />
   );
-  const loadingState = pageTask.error ? null : <LoadingState />;
+  const loadingState = pageTask.error ? (
+    <EmptyState
+      icon="cloud-alert-outline"
+      tone="danger"
+      title={t("recovery.title")}
+      message={pageTask.errorMessage}
+    >
+      <Button requiresNetwork label={t("common.tryAgain")} onPress={loadNextPage} />
+    </EmptyState>
+  ) : (
+    <LoadingState />
+  );
 
   return (
     <List
@@ -32,7 +44,7 @@ function ReportList({ status }) {
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ReportCard report={item} onDecided={replaceReport} />}
       ListEmptyComponent={reports ? emptyState : loadingState}
-      ListFooterComponent={<NextPageStatus task={pageTask} onRetry={loadNextPage} />}
+      ListFooterComponent={reports && <NextPageStatus task={pageTask} onRetry={loadNextPage} />}
       onEndReached={() => reports && loadNextPage()}
     />
   );

@@ -3,8 +3,8 @@ import { initializeAuth } from "firebase/auth";
 import { disableNetwork, enableNetwork, getFirestore } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 
-export function createFirebaseClients({ options, persistence, appName }) {
-  const app = initializeApp(options, appName);
+export function createFirebaseClients({ options, persistence }) {
+  const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),

@@ -34,11 +34,16 @@ export function subscribeToMemberships({ firestore }, { poolId, includesApplican
   return subscribeToQuery(membershipsQuery, observer);
 }
 
-export function subscribeToMembership({ firestore }, { poolId, userId }, observer) {
-  return subscribeToDocument(
-    doc(firestore, "memberships", getMembershipId(poolId, userId)),
-    observer,
-  );
+function getMembershipRef(firestore, { poolId, userId }) {
+  return doc(firestore, "memberships", getMembershipId(poolId, userId));
+}
+
+export function subscribeToMembership({ firestore }, membershipKey, observer) {
+  return subscribeToDocument(getMembershipRef(firestore, membershipKey), observer);
+}
+
+export async function fetchMembership({ firestore }, membershipKey) {
+  return readDocument(await getDocFromServer(getMembershipRef(firestore, membershipKey)));
 }
 
 export function subscribeToRoundContributions(

@@ -5,7 +5,17 @@ const EMPTY_MAP = {};
 
 export const selectHasLoadedHome = ({ home }) => home.pools !== null && home.memberships !== null;
 
-export const selectPoolsById = (state) => state.home.pools ?? EMPTY_MAP;
+export const selectOwnMemberships = (state) => state.home.memberships ?? EMPTY_MAP;
+
+/** The membership decides: a listener may not report a pool that the user can no longer read. */
+const selectPoolsById = createSelector(
+  [(state) => state.home.pools ?? EMPTY_MAP, selectOwnMemberships],
+  (pools, memberships) => {
+    const hasExited = (poolId) =>
+      memberships[poolId] && memberships[poolId].status !== MEMBERSHIP_STATUS.APPROVED;
+    return Object.fromEntries(Object.entries(pools).filter(([poolId]) => !hasExited(poolId)));
+  },
+);
 export const selectPool = (state, poolId) => selectPoolsById(state)[poolId];
 export const selectPools = createSelector([selectPoolsById], (poolsById) =>
   Object.values(poolsById),
@@ -15,11 +25,11 @@ export const selectActivePools = createSelector([selectPools], (pools) =>
   pools.filter(({ status }) => status === POOL_STATUS.ACTIVE),
 );
 
-export const selectOwnMemberships = (state) => state.home.memberships ?? EMPTY_MAP;
-
 /** The user's join requests and invitations, and notices of a decline or a removal. */
 export const selectApplications = createSelector([selectOwnMemberships], (memberships) =>
-  Object.values(memberships).filter(({ status }) => status !== MEMBERSHIP_STATUS.APPROVED),
+  Object.values(memberships).filter(
+    ({ status }) => status !== MEMBERSHIP_STATUS.APPROVED && status !== MEMBERSHIP_STATUS.LEFT,
+  ),
 );
 
 export const selectSwapRequests = (state) => state.home.swapRequests;

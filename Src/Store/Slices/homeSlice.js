@@ -40,6 +40,9 @@ export const homeSlice = createSlice({
     ownMembershipsReceived(state, { payload: memberships }) {
       state.memberships = indexWithReuse(state.memberships, memberships, "poolId");
     },
+    ownMembershipReceived(state, { payload: membership }) {
+      state.memberships[membership.poolId] = membership;
+    },
     incomingContributionsReceived(state, { payload: contributions }) {
       state.incomingContributions = reuseIfEqual(state.incomingContributions, contributions);
     },
@@ -61,6 +64,7 @@ export const homeSlice = createSlice({
 export const {
   poolsReceived,
   ownMembershipsReceived,
+  ownMembershipReceived,
   incomingContributionsReceived,
   undecidedSwapsReceived,
   olderPoolsRequested,

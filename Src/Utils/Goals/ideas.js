@@ -2,7 +2,7 @@ import { addCalendarMonths } from "@rondara/functions/domain/dates";
 
 const IDEAS = [
   { id: "trip", icon: "airplane", gradient: "sky", dollarAmount: 1200, monthCount: 6 },
-  { id: "celebration", icon: "party-popper", gradient: "amber", dollarAmount: 800, monthCount: 4 },
+  { id: "celebration", icon: "party-popper", gradient: "amber", dollarAmount: 900, monthCount: 4 },
   { id: "laptop", icon: "laptop", gradient: "violet", dollarAmount: 1000, monthCount: 5 },
   { id: "freshStart", icon: "sprout", gradient: "green", dollarAmount: 2000, monthCount: 10 },
   { id: "schoolFees", icon: "school", gradient: "teal", dollarAmount: 1200, monthCount: 8 },

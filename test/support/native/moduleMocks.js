@@ -27,3 +27,16 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 1200 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: require("react-native").View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+// Loading the real module registers for remote push tokens.
+jest.mock("expo-notifications", () => ({}));

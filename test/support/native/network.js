@@ -16,4 +16,16 @@ class XmlHttpRequest extends NodeXmlHttpRequest {
 
 Object.assign(globalThis, globalThis.nodeFetchGlobals, { XMLHttpRequest: XmlHttpRequest });
 
+/** Passes each fetch whose URL matches to `handleRequest(sendRequest)`, until the test ends. */
+export function interceptFetch(urlPattern, handleRequest) {
+  const { fetch } = globalThis.nodeFetchGlobals;
+  globalThis.fetch = (url, options) =>
+    urlPattern.test(url) ? handleRequest(() => fetch(url, options)) : fetch(url, options);
+}
+
+export function restoreFetch() {
+  globalThis.fetch = globalThis.nodeFetchGlobals.fetch;
+}
+
+afterEach(restoreFetch);
 afterAll(() => httpAgent.destroy());

@@ -39,7 +39,7 @@ function listDetailLines(
   pool,
   localeContext,
 ) {
-  const { t, formatDate, formatShortName, joinPhrases } = localeContext;
+  const { t, formatCount, formatDate, formatShortName, joinPhrases } = localeContext;
   if (previousTerms) {
     return listChangedTerms(previousTerms, nextTerms).map((field) =>
       t("log.termChange", {
@@ -49,11 +49,10 @@ function listDetailLines(
       }),
     );
   }
+  const formatTurn = (userId, index) =>
+    `${formatCount(index + 1)}\u00A0${formatShortName(pool, userId)}`;
   return [
-    memberIds &&
-      t("log.order", {
-        names: joinPhrases(...memberIds.map((userId) => formatShortName(pool, userId))),
-      }),
+    memberIds && t("log.order", { names: joinPhrases(...memberIds.map(formatTurn)) }),
     startDate && t("home.firstDue", { date: formatDate(startDate) }),
     paperRoundCount > 0 && t("join.paperRounds", { count: paperRoundCount }),
   ].filter(Boolean);
