@@ -15,7 +15,7 @@ import { FONT_ASSETS } from "./Src/Theme/fonts";
 
 export default function App({ dependencies }) {
   const [{ store, persistor }] = useState(() => createAppStore(dependencies));
-  const [areFontsLoaded] = useFonts(FONT_ASSETS);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
   return (
     <DependenciesContext value={dependencies}>
@@ -25,7 +25,7 @@ export default function App({ dependencies }) {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <PersistGate persistor={persistor}>
-                  {areFontsLoaded && <AppShell persistor={persistor} />}
+                  {(areFontsLoaded || fontError) && <AppShell persistor={persistor} />}
                 </PersistGate>
               </KeyboardProvider>
             </SafeAreaProvider>

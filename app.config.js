@@ -1,6 +1,7 @@
 const { APP_ID, APP_NAME, APP_SCHEME } = require("@rondara/functions/domain/appIdentity");
 const { BRAND_COLORS } = require("@rondara/functions/domain/brand");
 const { LANGUAGES } = require("@rondara/functions/domain/constants");
+const { withEntitlementsPlist } = require("expo/config-plugins");
 
 const { version } = require("./package.json");
 const variableNames = require("./Src/Config/variableNames.json");
@@ -10,6 +11,14 @@ const getFaceIdText = (language) => require(`./Src/Locales/${language}.json`).lo
 
 const inviteOrigin = process.env.INVITE_ORIGIN;
 const inviteHosts = inviteOrigin ? [new URL(inviteOrigin).host] : [];
+
+/** expo-notifications adds the remote push entitlement, which local notifications do not need. */
+function removePushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults["aps-environment"];
+    return modConfig;
+  });
+}
 
 module.exports = {
   name: APP_NAME,
@@ -45,6 +54,7 @@ module.exports = {
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.READ_MEDIA_IMAGES",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "com.google.android.c2dm.permission.RECEIVE",
     ],
     intentFilters: inviteHosts.map((host) => ({
       action: "VIEW",
@@ -54,6 +64,8 @@ module.exports = {
     })),
   },
   plugins: [
+    // Listed first because plugins modify native files in reverse order.
+    removePushEntitlement,
     // The app sets its own layout direction, which the native setting would reset at each start.
     ["expo-localization", { supportsRTL: false, supportedLocales: LANGUAGES }],
     ["expo-local-authentication", { faceIDPermission: getFaceIdText("en") }],

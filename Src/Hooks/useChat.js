@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useMemo } from "react";
+import { useEffect, useEffectEvent, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { reportMessage, saveChatPrefs } from "../Services/Firebase/chatService";
@@ -54,6 +54,14 @@ export function useMessages(poolId) {
       ...feed.items.filter(({ id, senderId }) => !outbox[id] && !blockedUserIds.includes(senderId)),
     ];
   }, [feed.items, outbox, sendingIds, blockedUserIds, poolId]);
+
+  // A page of only blocked messages leaves no list to scroll, so the next page loads by itself.
+  const loadOlderPage = useEffectEvent(feed.loadOlderPage);
+  const needsOlderPage =
+    messages?.length === 0 && !feed.olderPageTask.isPending && !feed.olderPageTask.error;
+  useEffect(() => {
+    if (needsOlderPage) loadOlderPage();
+  }, [needsOlderPage, feed.items]);
 
   return { ...feed, messages };
 }

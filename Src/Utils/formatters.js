@@ -84,8 +84,9 @@ function createNameFormatters({ t, userId }) {
 
 export function createFormatters(context) {
   const { t, language, locale } = context;
-  // Beside Arabic-Indic digits, a middle dot reads as a zero.
-  const phraseSeparator = language === "ar" ? " – " : " · ";
+  // Beside Arabic-Indic digits, a middle dot reads as a zero. The right-to-left mark sets the
+  // direction on Android, which takes it from the first strong character outside an isolate.
+  const phraseSeparator = language === "ar" ? " \u200F– " : " · ";
   const formatMoney = (amountMinorUnits, currency) =>
     formatAmount(amountMinorUnits, { currency, locale });
 

@@ -2,7 +2,8 @@
 const formatters = new Map();
 
 function getFormatter(type, locale, options) {
-  const key = JSON.stringify([type, locale, options]);
+  // A date formatter keeps the time zone in which it was created, and a phone's zone can change.
+  const key = JSON.stringify([type, locale, options, new Date(0).getTimezoneOffset()]);
   if (!formatters.has(key)) {
     formatters.set(key, new Intl[type](locale, options));
   }

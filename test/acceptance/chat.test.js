@@ -43,6 +43,12 @@ it("sends a trimmed message", async () => {
   await expectStoredFields(listOwnMessages, [{ text: "Hello" }]);
 });
 
+it("gives an Arabic message its own direction", async () => {
+  await sendMessage("أهلًا Maya");
+
+  expect(screen.getByText("أهلًا Maya")).toHaveStyle({ writingDirection: "rtl" });
+});
+
 it("keeps a message of 1,001 characters in the composer", async () => {
   await typeText("Message", "x".repeat(1001));
 

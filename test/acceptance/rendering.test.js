@@ -6,7 +6,7 @@ import { createActivePool } from "../../dev/backend/pools";
 import * as contributionHooks from "../../Src/Hooks/useContributions";
 import { renderPool } from "../support/native/renderApp";
 import { expectText } from "../support/native/screenAssertions";
-import { pressButton } from "../support/native/userActions";
+import { pressButton, typeText } from "../support/native/userActions";
 
 it("renders only the row of the contribution that changed", async () => {
   const pool = await createActivePool({ memberCount: 5 });
@@ -22,13 +22,23 @@ it("renders only the row of the contribution that changed", async () => {
   expect([...new Set(renderedPayerIds)]).toEqual([pool.members[2].id]);
 });
 
-it("closes a sheet with the hardware back button", async () => {
-  await renderPool((await createActivePool()).captain);
-  const addBackListener = jest.spyOn(BackHandler, "addEventListener");
-  await pressButton("Pool options");
-  const [, handleBackPress] = addBackListener.mock.lastCall;
+describe("after the hardware back button on a sheet", () => {
+  beforeEach(async () => {
+    await renderPool((await createActivePool()).members[1]);
+    const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+    await pressButton(/^I sent my share/);
+    await typeText("Note", "Left it with Ana");
+    const [, handleBackPress] = addBackListener.mock.lastCall;
+    await act(async () => handleBackPress());
+  });
 
-  await act(async () => handleBackPress());
+  it("has closed the sheet", () => {
+    expect(screen.queryByTestId("sheet")).toBeNull();
+  });
 
-  expect(screen.queryByTestId("sheet")).toBeNull();
+  it("restores the typed note when the sheet opens again", async () => {
+    await pressButton(/^I sent my share/);
+
+    expect(screen.getByLabelText("Note")).toHaveDisplayValue("Left it with Ana");
+  });
 });

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { createTestUser, createUniqueEmail } from "../../dev/backend/users";
 import { takeSignInCode } from "../../dev/mail/inbox";
 import { createFakeDevice } from "../support/native/fakeDevice";
-import { interceptFetch, restoreFetch } from "../support/native/network";
+import { interceptFetch, restoreFetch, stallRequest } from "../support/native/network";
 import { closeApp, launchApp, renderHome } from "../support/native/renderApp";
 import { expectText } from "../support/native/screenAssertions";
 import {
@@ -52,7 +52,7 @@ it("reports a wrong code", async () => {
 
 it("offers a retry after 15 seconds without a response", async () => {
   await launchApp(createFakeDevice());
-  interceptFetch(/requestCode/, () => new Promise(() => {}));
+  interceptFetch(/requestCode/, stallRequest);
   await requestCode(createUniqueEmail());
   await expectText("This is taking too long. Try again.");
   restoreFetch();

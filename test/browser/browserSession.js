@@ -1,3 +1,4 @@
+import { clearDatabase } from "../../dev/backend/database.js";
 import { AppPage } from "../../dev/browser/appPage.js";
 import { launchBrowser } from "../../dev/browser/launch.js";
 
@@ -5,6 +6,7 @@ let browser;
 let pageErrors;
 
 beforeEach(async () => {
+  await clearDatabase();
   browser = await launchBrowser();
   pageErrors = [];
 });

@@ -1,5 +1,5 @@
 import { addMessages } from "../../dev/backend/chat.js";
-import { clearDatabase, listDocuments, runWithoutTriggers } from "../../dev/backend/database.js";
+import { listDocuments, runWithoutTriggers } from "../../dev/backend/database.js";
 import { waitUntil } from "../../dev/backend/polling.js";
 import { createDraftPool } from "../../dev/backend/pools.js";
 import { createTestUser, grantModeratorClaim } from "../../dev/backend/users.js";
@@ -28,7 +28,6 @@ it("delivers messages live in both directions", async () => {
 });
 
 it("shows the reporter a message that the moderator removed", async () => {
-  await clearDatabase();
   const { poolId, members } = await createDraftPool({ memberCount: 2 });
   await addMessages(poolId, [{ sender: members[1], text: "Buy now" }]);
   const moderatorUser = await createTestUser("Sam Rivera");
@@ -69,7 +68,8 @@ it("scrolls through three pages without a jump", async () => {
   const seenIndexes = [119];
 
   while (!(await app.getText("Message 0.").isVisible()) && seenIndexes.length < 100) {
-    await app.page.mouse.wheel(0, -300);
+    // The list is flipped with a transform, so a positive delta moves to older messages.
+    await app.page.mouse.wheel(0, 300);
     await app.page.waitForTimeout(150);
     seenIndexes.push(await app.page.getByText(/^Message \d+\.$/).evaluateAll(findTopmostIndex));
   }

@@ -32,13 +32,17 @@ export default function TextField({
   suffix,
   isInSheet,
   isLeftToRight,
+  value,
   onChange,
   ...inputProps
 }) {
   const { SheetTextInput } = useDependencies();
   const { direction } = useLocale();
   const [isFocused, setIsFocused] = useState(false);
+  const [initialValue] = useState(value);
   const Input = isInSheet ? SheetTextInput : TextInput;
+  // A sheet's portal renders one commit late, which makes a controlled input drop characters.
+  const valueProps = isInSheet ? { defaultValue: initialValue } : { value };
 
   return (
     <Field label={label} isOptional={isOptional} hint={hint} errorMessage={errorMessage}>
@@ -57,6 +61,7 @@ export default function TextField({
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          {...valueProps}
           {...inputProps}
         />
         {suffix && (

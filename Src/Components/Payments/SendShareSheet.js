@@ -1,4 +1,5 @@
 import { CONTRIBUTION_ACTION, PAYMENT_METHOD_TYPES } from "@rondara/functions/domain/constants";
+import { getContributionId } from "@rondara/functions/domain/ids";
 import { findRecipientRound } from "@rondara/functions/domain/rounds";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -41,7 +42,7 @@ export default function SendShareSheet({ pool, contribution, onClose }) {
   const enqueueAction = useEnqueueAction();
   const recipientMethods = useMemberPaymentMethods(pool.id, recipientUserId);
   const { type, setType, offeredTypes } = useMethodChoice(recipientMethods);
-  const noteField = useNoteField();
+  const noteField = useNoteField(getContributionId(contribution));
   const shownMethod = recipientMethods.find((method) => method.type === type && method.details);
   const roundNumber = findRecipientRound(pool.rounds, recipientUserId).index + 1;
 
@@ -52,6 +53,7 @@ export default function SendShareSheet({ pool, contribution, onClose }) {
       method: type,
       note: noteField.note,
     });
+    noteField.clearNote();
     onClose();
   }
 

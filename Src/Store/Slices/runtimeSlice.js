@@ -22,6 +22,8 @@ export const runtimeSlice = createSlice({
     isAuthenticating: false,
     backgroundedAt: null,
     notificationPermission: null,
+    // The text of notes whose sheet was dismissed without sending, by draft key.
+    noteDrafts: {},
     // `{ reason, params }` of background failures that still have to be shown as a toast.
     failures: [],
   },
@@ -65,6 +67,9 @@ export const runtimeSlice = createSlice({
     notificationPermissionRead(state, { payload: permission }) {
       state.notificationPermission = permission;
     },
+    noteDraftSaved(state, { payload: { draftKey, text } }) {
+      state.noteDrafts[draftKey] = text;
+    },
     storageFailed(state) {
       if (state.failures.some(({ reason }) => reason === "storageFailed")) return;
       state.failures.push({ reason: "storageFailed" });
@@ -81,6 +86,7 @@ export const runtimeSlice = createSlice({
       .addCase(userChanged, (state) => {
         state.isServerReachable = true;
         state.failures = [];
+        state.noteDrafts = {};
       })
       .addCase(actionRefused, (state, { payload: { refusal } }) => {
         state.failures.push(refusal);
@@ -102,6 +108,7 @@ export const {
   authenticationChanged,
   appUnlocked,
   notificationPermissionRead,
+  noteDraftSaved,
   storageFailed,
   failureShown,
 } = runtimeSlice.actions;

@@ -27,5 +27,15 @@ export function restoreFetch() {
   globalThis.fetch = globalThis.nodeFetchGlobals.fetch;
 }
 
-afterEach(restoreFetch);
+const stalledRequestRejecters = [];
+
+/** A request that gets no answer until the test ends. */
+export function stallRequest() {
+  return new Promise((_, reject) => stalledRequestRejecters.push(reject));
+}
+
+afterEach(() => {
+  restoreFetch();
+  stalledRequestRejecters.splice(0).forEach((reject) => reject(new Error("test ended")));
+});
 afterAll(() => httpAgent.destroy());

@@ -1,4 +1,5 @@
 import { CONTRIBUTION_ACTION } from "@rondara/functions/domain/constants";
+import { getContributionId } from "@rondara/functions/domain/ids";
 
 import Button from "../../../Components/Button";
 import TextField from "../../../Components/Fields/TextField";
@@ -10,7 +11,7 @@ import { useNoteField } from "../../../Hooks/useNoteField";
 export default function DisputeSheet({ pool, contribution, onClose }) {
   const { t, formatMoney, formatName } = useLocale();
   const enqueueAction = useEnqueueAction();
-  const { note, isValid, fieldProps } = useNoteField();
+  const { note, isValid, fieldProps, clearNote } = useNoteField(getContributionId(contribution));
   const values = {
     name: formatName(pool, contribution.payerUserId),
     amount: formatMoney(pool.amount, pool.currency),
@@ -18,6 +19,7 @@ export default function DisputeSheet({ pool, contribution, onClose }) {
 
   function disputeShare() {
     enqueueAction({ action: CONTRIBUTION_ACTION.DISPUTE, contributions: [contribution], note });
+    clearNote();
     onClose();
   }
 

@@ -17,8 +17,18 @@ export default function RequestSwapSheet({ pool, toUserId, onClose }) {
   const now = useNow();
   const fromUserId = useUserId();
   const [swapRequestId] = useRequestId();
-  const { note: message, isValid, fieldProps } = useNoteField();
-  const task = useCallable("requestSwap", { onSuccess: onClose });
+  const {
+    note: message,
+    isValid,
+    fieldProps,
+    clearNote,
+  } = useNoteField(`swap_${pool.id}_${toUserId}`);
+  const task = useCallable("requestSwap", {
+    onSuccess() {
+      clearNote();
+      onClose();
+    },
+  });
 
   const name = formatShortName(pool, toUserId);
   const [fromTurn, toTurn] = [fromUserId, toUserId].map((userId) => pool.memberIds.indexOf(userId));
