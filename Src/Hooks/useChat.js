@@ -27,7 +27,7 @@ export function useHasUnreadMessages(poolId) {
   return useSelector((state) => selectHasUnreadMessages(state, poolId));
 }
 
-/** Returns the feed with `messages`, newest first: undelivered ones, then those not blocked. */
+/** Returns the feed with `messages`, oldest first: those not blocked, then undelivered ones. */
 export function useMessages(poolId) {
   const dispatch = useDispatch();
   const feed = useFeed(poolId, "messages");
@@ -49,10 +49,10 @@ export function useMessages(poolId) {
         ...message,
         sendStatus: sendingIds[message.id] ? "sending" : "failed",
       }));
-    return [
-      ...sortByKey(undelivered, ({ sentAt }) => -sentAt),
-      ...feed.items.filter(({ id, senderId }) => !outbox[id] && !blockedUserIds.includes(senderId)),
-    ];
+    const delivered = feed.items.filter(
+      ({ id, senderId }) => !outbox[id] && !blockedUserIds.includes(senderId),
+    );
+    return [...delivered.reverse(), ...sortByKey(undelivered, ({ sentAt }) => sentAt)];
   }, [feed.items, outbox, sendingIds, blockedUserIds, poolId]);
 
   // A page of only blocked messages leaves no list to scroll, so the next page loads by itself.

@@ -11,7 +11,6 @@ export const APP_URL = process.env.APP_URL ?? `http://${LOOPBACK_HOST}:${PORTS.w
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 const LONG_PRESS_MS = 800;
-const UNSUBSCRIBE_DELAY_MS = 1000;
 const SCROLL_SETTLE_MS = 150;
 const SCROLL_STEP = 250;
 const MAX_SCROLL_STEPS = 40;
@@ -142,17 +141,6 @@ export class AppPage {
   async signIn(email) {
     await this.requestCode(email);
     await this.fillField("signInCode.label", await takeSignInCode(email));
-  }
-
-  /** Signing out ends the listeners, whose queries the emulator would rerun on every later write. */
-  async signOutAndClose() {
-    await this.openTab("navigation.settings");
-    await this.pressButton("settings.signOut");
-    await this.waitForText("signOut.clearsPhone");
-    await this.pressButton("settings.signOut");
-    await this.waitForText("welcome.email");
-    await this.page.waitForTimeout(UNSUBSCRIBE_DELAY_MS);
-    await this.page.close();
   }
 
   async completeProfile(displayName, birthDate = "1990-04-12") {

@@ -68,8 +68,7 @@ it("scrolls through three pages without a jump", async () => {
   const seenIndexes = [119];
 
   while (!(await app.getText("Message 0.").isVisible()) && seenIndexes.length < 100) {
-    // The list is flipped with a transform, so a positive delta moves to older messages.
-    await app.page.mouse.wheel(0, 300);
+    await app.page.mouse.wheel(0, -300);
     await app.page.waitForTimeout(150);
     seenIndexes.push(await app.page.getByText(/^Message \d+\.$/).evaluateAll(findTopmostIndex));
   }
@@ -81,6 +80,9 @@ it("scrolls through three pages without a jump", async () => {
 });
 
 function findTopmostIndex(elements) {
-  const visibleElements = elements.filter((element) => element.getBoundingClientRect().top > 0);
+  const visibleElements = elements.filter(
+    (element) =>
+      element.getBoundingClientRect().top > 0 && element.checkVisibility({ opacityProperty: true }),
+  );
   return Math.min(...visibleElements.map(({ textContent }) => Number(textContent.match(/\d+/))));
 }

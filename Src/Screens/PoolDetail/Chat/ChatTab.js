@@ -15,8 +15,8 @@ import Composer from "./Composer";
 import MessageBubble from "./MessageBubble";
 
 const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
-// Keeps the reading position when a message arrives, unless the newest message is in view.
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 120 };
+// Keeps the reading position when messages are added, and follows new ones from near the bottom.
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
 function isSameGroup(message, neighbor) {
   return (
@@ -31,9 +31,8 @@ export default function ChatTab({ pool, openSheet }) {
   const { messages, olderPageTask, loadOlderPage } = useMessages(pool.id);
   useChatPresence(pool.id);
 
-  // The list is inverted: index 0 is the newest message, at the bottom.
   function renderMessage({ item: message, index }) {
-    const olderMessage = messages[index + 1];
+    const olderMessage = messages[index - 1];
     return (
       <View>
         <DaySeparator instant={message.sentAt} previousInstant={olderMessage?.sentAt} />
@@ -41,7 +40,7 @@ export default function ChatTab({ pool, openSheet }) {
           pool={pool}
           message={message}
           startsGroup={!isSameGroup(message, olderMessage)}
-          endsGroup={!isSameGroup(message, messages[index - 1])}
+          endsGroup={!isSameGroup(message, messages[index + 1])}
           openSheet={openSheet}
         />
       </View>
@@ -52,7 +51,6 @@ export default function ChatTab({ pool, openSheet }) {
     <>
       {messages?.length > 0 ? (
         <List
-          inverted
           ref={listRef}
           testID="message-list"
           data={messages}
@@ -61,8 +59,11 @@ export default function ChatTab({ pool, openSheet }) {
           contentContainerStyle={styles.content}
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={SCROLL_ANCHORING}
-          ListFooterComponent={<NextPageStatus task={olderPageTask} onRetry={loadOlderPage} />}
-          onEndReached={loadOlderPage}
+          ListHeaderComponent={
+            olderPageTask.error && <NextPageStatus task={olderPageTask} onRetry={loadOlderPage} />
+          }
+          onStartReached={loadOlderPage}
+          onStartReachedThreshold={1}
         />
       ) : (
         <ScrollBody isCentered={Boolean(messages)}>
@@ -77,7 +78,7 @@ export default function ChatTab({ pool, openSheet }) {
           )}
         </ScrollBody>
       )}
-      <Composer poolId={pool.id} onSend={() => listRef.current?.scrollToOffset({ offset: 0 })} />
+      <Composer poolId={pool.id} onSend={() => listRef.current?.scrollToEnd()} />
     </>
   );
 }
