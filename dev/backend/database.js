@@ -56,9 +56,10 @@ export async function clearDatabase() {
 export async function runWithoutTriggers(writeDocuments) {
   const callHub = (command) =>
     fetch(`http://${LOOPBACK_HOST}:${PORTS.hub}/functions/${command}`, { method: "PUT" });
+
   await callHub("disableBackgroundTriggers");
   try {
-    await writeDocuments();
+    return await writeDocuments();
   } finally {
     await callHub("enableBackgroundTriggers");
   }

@@ -17,11 +17,11 @@ const { lan } = parseArgs({ options: { lan: { type: "boolean" } } }).values;
 const publicHost = lan
   ? (process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? getLanAddress())
   : "localhost";
-const expoCommand = `expo start --port ${PORTS.expo} dev`;
+const expoCommand = `expo start --host ${lan ? "lan" : "localhost"} --port ${PORTS.expo} dev`;
 
 await requireFreePorts(["expo"]);
 await runWithBackend(`node dev/commands/seed.js && ${expoCommand}`, {
   host: lan ? "0.0.0.0" : LOOPBACK_HOST,
-  logVerbosity: "QUIET",
+
   environment: { PRINT_EMAILS: "1", REACT_NATIVE_PACKAGER_HOSTNAME: publicHost },
 });

@@ -58,7 +58,7 @@ function executeWithEmulators(commands, options) {
       `--project=${PROJECT_ID}`,
       `--config=${CONFIG_PATH}`,
       `--only=${EMULATOR_NAMES}`,
-      `--log-verbosity=${options.logVerbosity ?? "SILENT"}`,
+      "--log-verbosity=SILENT",
       script,
     ],
     options.environment,

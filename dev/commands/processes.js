@@ -11,11 +11,14 @@ const OFFLINE_ENVIRONMENT = {
   BROWSER: "none",
 };
 
+// In seconds. The default of 10 is too short to load the functions on a busy machine.
+const FUNCTIONS_DISCOVERY_TIMEOUT = "120";
+
 /** Runs a program to completion, and exits with its status when it fails. */
 export function runProgram(program, args, environment = {}) {
   const { status } = spawnSync(program, args, {
     stdio: "inherit",
-    env: { ...OFFLINE_ENVIRONMENT, ...process.env, ...environment },
+    env: { ...OFFLINE_ENVIRONMENT, FUNCTIONS_DISCOVERY_TIMEOUT, ...process.env, ...environment },
   });
   if (status !== 0) process.exit(status ?? 1);
 }

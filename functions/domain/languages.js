@@ -5,9 +5,9 @@ export function getDirection(language) {
   return language === "ar" ? "rtl" : "ltr";
 }
 
-/** Keeps a Latin name, amount or code in its own order inside a right-to-left sentence. */
+/** Keeps a name, amount or code in its own order inside a sentence of the other direction. */
 export function isolateText(text, language) {
-  return getDirection(language) === "rtl"
+  return getDirection(language) === "rtl" || getTextDirection(text) === "rtl"
     ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
     : text;
 }

@@ -16,7 +16,7 @@ it.each(Object.values(EMAIL_TYPE))("names the pool in a %s email", (type) => {
 
 it("keeps non-ASCII names intact", () => {
   expect(renderMessage({ poolName: "جمعية", actorName: "Zoé" }).subject).toBe(
-    "Zoé asks to join جمعية",
+    "Zoé asks to join \u2068جمعية\u2069",
   );
 });
 

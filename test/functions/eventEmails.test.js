@@ -48,6 +48,6 @@ it("writes in the recipient's language", async () => {
   await createApplicant(poolId, "Zoé");
 
   expect(await waitForEmail(captain.email, /Zoé/)).toMatchObject({
-    subject: "Zoé pide unirse a جمعية",
+    subject: "Zoé pide unirse a \u2068جمعية\u2069",
   });
 });
