@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
 import { callFunction } from "../../../dev/backend/callables.js";
-import { listDocuments } from "../../../dev/backend/database.js";
+import { clearDatabase, listDocuments } from "../../../dev/backend/database.js";
 import { createDraftPool, createTestUsers, readPool } from "../../../dev/backend/pools.js";
 import { REASON } from "../../../functions/domain/errors.js";
 import { expectValidRecord, readPoolRecord } from "../../support/poolRecord.js";
@@ -63,6 +63,8 @@ async function expectRecordToMatchModel(poolId, model, userIds) {
 }
 
 async function runScenario({ memberCount, swapsRequireApproval, sequence }, appliedOperations) {
+  // The emulator scans a whole collection for each query.
+  await clearDatabase();
   const users = await createTestUsers(USER_COUNT);
   const userIds = users.map(({ id }) => id);
   const { poolId } = await createDraftPool({

@@ -116,8 +116,12 @@ function planDeletion({ model, choices: { user } }) {
     apply() {
       model.deletedUsers.add(user);
       if (model.status !== "draft") return;
-      if (user === CAPTAIN) model.status = "cancelled";
-      else removeFromOrder(model, user, "left");
+      if (user === CAPTAIN) {
+        model.status = "cancelled";
+        model.captainActionCount += 1;
+      } else {
+        removeFromOrder(model, user, "left");
+      }
     },
   };
 }
