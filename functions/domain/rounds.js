@@ -7,6 +7,10 @@ export function isRoundSettled(round) {
   return round.settledAt !== null;
 }
 
+export function countSettledRounds(rounds) {
+  return rounds.filter(isRoundSettled).length;
+}
+
 export function getRoundStatus(round, now) {
   if (isRoundSettled(round)) return ROUND_STATUS.SETTLED;
   // The first round opens at the start, also on a device whose clock is behind the server's.

@@ -50,9 +50,11 @@ function Seat({ seat, ringSize, position, isTaken, isCurrent, isDot }) {
 /**
  * Members around a circle in turn order, with a gold arc up to `currentIndex`. A `currentIndex`
  * equal to the seat count closes the ring. It runs counter-clockwise in a right-to-left layout.
+ * With `isStopped`, the seat at `currentIndex` is not highlighted.
  * @param seats `{ userId, displayName, isSelf }`
  */
-export default function TurnRing({ seats, currentIndex, size, children }) {
+export default function TurnRing({ seats, currentIndex, isStopped, size, children }) {
+  const highlightedIndex = isStopped ? null : currentIndex;
   const rotationSign = useLocale().direction === "rtl" ? -1 : 1;
   const radius = size * RADIUS_RATIO;
   const circumference = 2 * Math.PI * radius;
@@ -81,9 +83,9 @@ export default function TurnRing({ seats, currentIndex, size, children }) {
           seat={seat}
           ringSize={size}
           position={getSeatPosition(rotationSign * index, seats.length, radius)}
-          isTaken={index <= currentIndex}
-          isCurrent={index === currentIndex}
-          isDot={seats.length > MAX_AVATAR_COUNT && index !== currentIndex && !seat.isSelf}
+          isTaken={index < currentIndex || index === highlightedIndex}
+          isCurrent={index === highlightedIndex}
+          isDot={seats.length > MAX_AVATAR_COUNT && index !== highlightedIndex && !seat.isSelf}
         />
       ))}
       {children}

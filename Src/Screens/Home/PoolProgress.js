@@ -1,5 +1,9 @@
 import { POOL_STATUS } from "@rondara/functions/domain/constants";
-import { isRoundOverdue, isRoundSettled } from "@rondara/functions/domain/rounds";
+import {
+  countSettledRounds,
+  isRoundOverdue,
+  isRoundSettled,
+} from "@rondara/functions/domain/rounds";
 import { StyleSheet, View } from "react-native";
 
 import Caption from "../../Components/Caption";
@@ -33,7 +37,7 @@ function describeProgress({ pool, currentRound, now }, { t, formatDate, formatDa
       colors,
     };
   }
-  const settled = pool.rounds.filter(isRoundSettled).length;
+  const settled = countSettledRounds(pool.rounds);
   const summary = total > 0 ? t("pool.roundsSettled", { settled, total }) : t("pool.neverStarted");
   return { summary, date: formatDay(pool.closedAt), colors };
 }

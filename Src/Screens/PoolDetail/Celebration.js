@@ -1,5 +1,5 @@
 import { POOL_STATUS } from "@rondara/functions/domain/constants";
-import { isRoundSettled } from "@rondara/functions/domain/rounds";
+import { countSettledRounds } from "@rondara/functions/domain/rounds";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
@@ -57,7 +57,7 @@ function ClosingRing() {
 export default function Celebration({ pool }) {
   const { t } = useLocale();
   const { playSuccessHaptic } = useHaptics();
-  const settledCount = pool.rounds.filter(isRoundSettled).length;
+  const settledCount = countSettledRounds(pool.rounds);
   const [celebratedCount, setCelebratedCount] = useState(settledCount);
   const isVisible = settledCount > celebratedCount;
 

@@ -1,6 +1,10 @@
 import { POOL_STATUS } from "@rondara/functions/domain/constants";
 import { calculatePot } from "@rondara/functions/domain/money";
-import { getCurrentRound, isRoundOverdue, isRoundSettled } from "@rondara/functions/domain/rounds";
+import {
+  countSettledRounds,
+  getCurrentRound,
+  isRoundOverdue,
+} from "@rondara/functions/domain/rounds";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
@@ -75,7 +79,7 @@ export default function PoolHero({ pool, isCollapsed }) {
   const expandedHeight = ringSize + SPACING.sm;
   const round = pool.status === POOL_STATUS.ACTIVE ? getCurrentRound(pool.rounds, now) : null;
   const total = pool.rounds.length;
-  const settled = pool.rounds.filter(isRoundSettled).length;
+  const settled = countSettledRounds(pool.rounds);
   const collapseStyle = useAnimatedStyle(() => ({
     height: withTiming(isCollapsed ? 0 : expandedHeight, TIMING),
     opacity: withTiming(isCollapsed ? 0 : 1, TIMING),
@@ -83,7 +87,12 @@ export default function PoolHero({ pool, isCollapsed }) {
 
   return (
     <Animated.View aria-hidden={isCollapsed} style={[styles.hero, collapseStyle]}>
-      <PoolRing pool={pool} currentIndex={round?.index ?? settled} size={ringSize}>
+      <PoolRing
+        pool={pool}
+        currentIndex={round?.index ?? settled}
+        isStopped={!round}
+        size={ringSize}
+      >
         <Caption allowFontScaling={false} color={COLORS.textOnNavy}>
           {t("pool.pot")}
         </Caption>
@@ -92,7 +101,7 @@ export default function PoolHero({ pool, isCollapsed }) {
             isCentered
             allowFontScaling={false}
             variant="title"
-            fittingLength={ringSize / 27}
+            fittingLength={ringSize / 30}
             color={COLORS.gold}
           >
             {formatMoney(calculatePot(pool.amount, total), pool.currency)}

@@ -4,7 +4,7 @@ import { POOL_STATUS } from "@rondara/functions/domain/constants";
 import { getCalendarDate } from "@rondara/functions/domain/dates";
 import { renderLogoSvg } from "@rondara/functions/domain/logo";
 import { calculatePot } from "@rondara/functions/domain/money";
-import { isRoundSettled } from "@rondara/functions/domain/rounds";
+import { countSettledRounds } from "@rondara/functions/domain/rounds";
 import escapeHtml from "escape-html";
 
 import { COLORS } from "../../Theme";
@@ -35,7 +35,7 @@ function renderSummary(pool, { t, formatMoney, formatName, formatRate }) {
     [t("terms.fields.captain"), formatName(pool, pool.captainId)],
     [
       t(`status.${pool.status}`),
-      t("pool.roundsSettled", { settled: pool.rounds.filter(isRoundSettled).length, total }),
+      t("pool.roundsSettled", { settled: countSettledRounds(pool.rounds), total }),
     ],
   ];
   const items = figures.map(
