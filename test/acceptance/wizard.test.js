@@ -88,19 +88,32 @@ it("keeps the entered terms while Create is disabled offline", async () => {
   await expectText("New laptop");
 });
 
-it("creates one pool when the first response is lost", async () => {
-  await openReview();
-  interceptFetch(/createPool/, (sendRequest) =>
-    sendRequest().then(() => Promise.reject(new Error("lost"))),
-  );
-  await submitReview();
-  await expectText(/^We could not complete that/);
-  restoreFetch();
+describe("after the response to Create is lost", () => {
+  beforeEach(async () => {
+    await openReview();
+    interceptFetch(/createPool/, (sendRequest) =>
+      sendRequest().then(() => Promise.reject(new Error("lost"))),
+    );
+    await submitReview();
+    await expectText(/^We could not complete that/);
+    restoreFetch();
+  });
 
-  await pressButton("Create pool");
+  it("creates one pool on a retry", async () => {
+    await pressButton("Create pool");
 
-  await expectText("Turn order");
-  expect(await listOwnPools()).toHaveLength(1);
+    await expectText("Turn order");
+    expect(await listOwnPools()).toHaveLength(1);
+  });
+
+  it("saves terms that changed before the retry", async () => {
+    await pressButton("Back");
+    await pressButton("Increase: Seats");
+    await pressButton("Continue");
+    await pressButton("Create pool");
+
+    await expectStoredFields(listOwnPools, [{ seats: 6 }]);
+  });
 });
 
 it("asks before discarding typed text", async () => {

@@ -2,10 +2,9 @@ import { FREQUENCY } from "@rondara/functions/domain/constants";
 import { getDefaultStartDate } from "@rondara/functions/domain/schedule";
 import { useState } from "react";
 
+import { useCreatePool } from "../../Hooks/useCreatePool";
 import { useLocale } from "../../Hooks/useLocale";
-import { useRequestId } from "../../Hooks/useRequestId";
-import { useDeviceSettings, useProfile, useToday } from "../../Hooks/useSession";
-import { useCallable } from "../../Hooks/useTask";
+import { useProfile, useToday } from "../../Hooks/useSession";
 import { getCountryCurrency } from "../../Utils/Goals/priceLevels";
 import PoolWizard from "./PoolWizard";
 
@@ -19,11 +18,9 @@ const DEFAULT_TERMS = {
 
 export default function CreatePoolScreen({ navigation, route }) {
   const { t } = useLocale();
-  const { timeZone } = useDeviceSettings();
-  const [poolId] = useRequestId();
   const [acceptedDisclaimer, setAcceptedDisclaimer] = useState(false);
-  const task = useCallable("createPool", {
-    onSuccess() {
+  const task = useCreatePool({
+    onSuccess(poolId) {
       const [homeRoute] = navigation.getState().routes;
       navigation.reset({
         index: 1,
@@ -47,7 +44,7 @@ export default function CreatePoolScreen({ navigation, route }) {
         task,
         disclaimer: { isAccepted: acceptedDisclaimer, onChange: setAcceptedDisclaimer },
       }}
-      onSubmit={(terms) => task.run({ poolId, terms, timeZone, acceptedDisclaimer })}
+      onSubmit={(terms) => task.run({ terms, acceptedDisclaimer })}
     />
   );
 }
