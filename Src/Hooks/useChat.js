@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useEffectEvent, useMemo } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
-import { reportMessage, saveChatPrefs } from "../Services/Firebase/chatService";
+import { reportMessage, saveChatPrefs, subscribeToIsMuted } from "../Services/Firebase/chatService";
 import {
   selectChatPrefs,
   selectHasUnreadMessages,
@@ -20,6 +20,7 @@ import { sortByKey } from "../Utils/collections";
 import { useDependencies } from "./useDependencies";
 import { useFeed } from "./useFeed";
 import { useIsOnline, useProfile, useUserId } from "./useSession";
+import { useSubscription } from "./useSubscription";
 import { useTask } from "./useTask";
 import { useToast } from "./useToast";
 
@@ -124,7 +125,9 @@ export function useMute(poolId) {
   const { firebase } = useDependencies();
   const { showError } = useToast();
   const userId = useUserId();
-  const isMuted = useSelector((state) => selectChatPrefs(state, poolId)?.muted === true);
+  const cachedPrefs = useSelector((state) => selectChatPrefs(state, poolId));
+  const [isMuted, setIsMuted] = useState(cachedPrefs?.muted === true);
+  useSubscription(subscribeToIsMuted, { poolId, userId }, { onData: setIsMuted });
   return {
     isMuted,
     setMuted: (muted) => saveChatPrefs(firebase, { poolId, userId, muted }).catch(showError),

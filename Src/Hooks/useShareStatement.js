@@ -1,4 +1,5 @@
-import { fetchPoolContributions } from "../Services/Firebase/poolService";
+import { getCurrentRound } from "@rondara/functions/domain/rounds";
+import { fetchPoolContributions, fetchRoundContributions } from "../Services/Firebase/poolService";
 import { applyTimeout } from "../Utils/errors";
 import { buildStatementCsv } from "../Utils/Statement/csv";
 import { buildStatementHtml } from "../Utils/Statement/html";
@@ -13,15 +14,21 @@ export function useShareStatement(pool) {
   const { clock, firebase, sharing } = useDependencies();
   const localeContext = useLocale();
 
-  return useTask(async (format) => {
+  async function shareRoundSummary() {
+    const round = getCurrentRound(pool.rounds, clock.now());
+    const roundKey = { poolId: pool.id, recipientUserId: round.recipientUserId };
+    const contributions = await applyTimeout(fetchRoundContributions(firebase, roundKey));
+    return sharing.shareText(buildRoundSummary({ pool, round, contributions }, localeContext));
+  }
+
+  async function shareFile(format) {
     const contributions = await applyTimeout(fetchPoolContributions(firebase, pool.id));
     const statement = { pool, contributions, now: clock.now() };
     const fileName = getStatementFileName(statement, format);
+    return format === "pdf"
+      ? sharing.sharePdf({ fileName, html: buildStatementHtml(statement, localeContext) })
+      : sharing.shareCsv({ fileName, text: buildStatementCsv(statement, localeContext) });
+  }
 
-    if (format === "pdf")
-      return sharing.sharePdf({ fileName, html: buildStatementHtml(statement, localeContext) });
-    if (format === "csv")
-      return sharing.shareCsv({ fileName, text: buildStatementCsv(statement, localeContext) });
-    return sharing.shareText(buildRoundSummary(statement, localeContext));
-  });
+  return useTask((format) => (format === "summary" ? shareRoundSummary() : shareFile(format)));
 }

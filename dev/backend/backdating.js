@@ -6,9 +6,12 @@ import { readPool } from "./pools.js";
 
 const POOL_COLLECTIONS = ["memberships", "rounds", "contributions", "swapRequests", "logEntries"];
 
+const INSTANT_KEY = /^(at|listedUntil)$|At$/;
+
 function backdateValue(key, value, dayCount) {
   if (value === null) return value;
-  if (key === "at" || key.endsWith("At")) return value - dayCount * DAY_MS;
+  // A random user id that is the key of a map can also end in "At".
+  if (typeof value === "number" && INSTANT_KEY.test(key)) return value - dayCount * DAY_MS;
   if (key.endsWith("Date")) return addCalendarDays(value, -dayCount);
   if (Array.isArray(value)) return Array.from(value, (item) => backdateValue("", item, dayCount));
   if (typeof value !== "object") return value;

@@ -16,6 +16,16 @@ export async function addMessages(poolId, messages) {
   return documents.map(({ id }) => id);
 }
 
+/** Awaits each message's trigger, because the emulator starts a process for each concurrent one. */
+export async function addMessagesSerially(poolId, messages) {
+  for (const message of messages) {
+    const [messageId] = await addMessages(poolId, [message]);
+    const isSummarized = async () =>
+      JSON.stringify(await readDocument(`chatSummaries/${poolId}`)).includes(messageId);
+    await waitUntil(isSummarized, `message ${messageId} in the chat summary`);
+  }
+}
+
 /** Returns the report's id, after the server has opened the report. */
 export async function addReport({ poolId, messageId, reporter, reason }) {
   const id = `${poolId}_${messageId}_${reporter.id}`;

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import {
-  subscribeToChatPrefs,
   subscribeToChatSummaries,
+  subscribeToRecentChatPrefs,
 } from "../../Services/Firebase/chatService";
 import {
   subscribeToIncomingContributions,
@@ -11,6 +11,7 @@ import {
   subscribeToPools,
   subscribeToUndecidedSwaps,
 } from "../../Services/Firebase/homeService";
+import { selectEarliestActiveDate } from "../../Store/Selectors/homeSelectors";
 import { chatPrefsReceived, chatSummariesReceived } from "../../Store/Slices/chatSlice";
 import {
   incomingContributionsReceived,
@@ -18,6 +19,7 @@ import {
   poolsReceived,
   undecidedSwapsReceived,
 } from "../../Store/Slices/homeSlice";
+import { getUnreadCutoff } from "../../Utils/unreadMessages";
 import { useDependencies } from "../useDependencies";
 import { useUserId } from "../useSession";
 import { useSubscription } from "../useSubscription";
@@ -29,6 +31,7 @@ export function useHomeSync() {
   const userId = useUserId();
   const [mountedAt] = useState(() => clock.now());
   const listedAfter = useSelector((state) => (state.home.showsOlderPools ? 0 : mountedAt));
+  const minDueDate = useSelector(selectEarliestActiveDate);
   const dispatchAs = (createAction) => ({ onData: (data) => dispatch(createAction(data)) });
 
   useSubscription(subscribeToPools, { userId, listedAfter }, dispatchAs(poolsReceived));
@@ -39,7 +42,7 @@ export function useHomeSync() {
   );
   useSubscription(
     subscribeToIncomingContributions,
-    { userId },
+    { userId, minDueDate },
     dispatchAs(incomingContributionsReceived),
   );
   useSubscription(
@@ -52,5 +55,9 @@ export function useHomeSync() {
     { userId, listedAfter },
     dispatchAs(chatSummariesReceived),
   );
-  useSubscription(subscribeToChatPrefs, { userId }, dispatchAs(chatPrefsReceived));
+  useSubscription(
+    subscribeToRecentChatPrefs,
+    { userId, readAfter: getUnreadCutoff(mountedAt) },
+    dispatchAs(chatPrefsReceived),
+  );
 }

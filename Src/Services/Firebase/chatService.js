@@ -13,7 +13,7 @@ import {
 
 import { applyTimeout, isPermissionDenied } from "../../Utils/errors";
 import { openFeed } from "./feed";
-import { readDocuments, subscribeToQuery } from "./snapshots";
+import { readDocuments, subscribeToQuery, subscribeToSnapshots } from "./snapshots";
 
 const MESSAGE_PAGE_SIZE = 50;
 
@@ -39,22 +39,44 @@ function buildSummariesQuery(firestore, { userId, listedAfter }) {
   );
 }
 
-function buildPrefsQuery(firestore, { userId }) {
-  return query(collection(firestore, "chatPrefs"), where("userId", "==", userId));
+function buildRecentPrefsQuery(firestore, { userId, readAfter }) {
+  return query(
+    collection(firestore, "chatPrefs"),
+    where("userId", "==", userId),
+    where("lastReadAt", ">", readAfter),
+  );
+}
+
+/** A query, because the rules deny a read by id of a document that does not exist. */
+function buildMuteQuery(firestore, { userId, poolId }) {
+  return query(
+    collection(firestore, "chatPrefs"),
+    where("userId", "==", userId),
+    where("poolId", "==", poolId),
+    where("muted", "==", true),
+  );
 }
 
 export function subscribeToChatSummaries({ firestore }, parameters, observer) {
   return subscribeToQuery(buildSummariesQuery(firestore, parameters), observer);
 }
 
-export function subscribeToChatPrefs({ firestore }, parameters, observer) {
-  return subscribeToQuery(buildPrefsQuery(firestore, parameters), observer);
+export function subscribeToRecentChatPrefs({ firestore }, parameters, observer) {
+  return subscribeToQuery(buildRecentPrefsQuery(firestore, parameters), observer);
+}
+
+export function subscribeToIsMuted({ firestore }, chatKey, observer) {
+  return subscribeToSnapshots(buildMuteQuery(firestore, chatKey), ({ empty }) => !empty, observer);
+}
+
+export async function fetchIsMuted({ firestore }, chatKey) {
+  return !(await getDocsFromServer(buildMuteQuery(firestore, chatKey))).empty;
 }
 
 export async function fetchChatState({ firestore }, parameters) {
   return {
     summaries: readDocuments(await getDocsFromServer(buildSummariesQuery(firestore, parameters))),
-    prefs: readDocuments(await getDocsFromServer(buildPrefsQuery(firestore, parameters))),
+    prefs: readDocuments(await getDocsFromServer(buildRecentPrefsQuery(firestore, parameters))),
   };
 }
 

@@ -23,11 +23,13 @@ export function subscribeToOwnMemberships({ firestore }, { userId, listedAfter }
   return subscribeToQuery(membershipsQuery, observer);
 }
 
-export function subscribeToIncomingContributions({ firestore }, { userId }, observer) {
+/** `minDueDate` excludes the shares that stayed unconfirmed in pools cancelled long ago. */
+export function subscribeToIncomingContributions({ firestore }, { userId, minDueDate }, observer) {
   const contributionsQuery = query(
     collection(firestore, "contributions"),
     where("recipientUserId", "==", userId),
     where("status", "==", CONTRIBUTION_STATUS.SENT),
+    where("dueDate", ">=", minDueDate),
   );
   return subscribeToQuery(contributionsQuery, observer);
 }

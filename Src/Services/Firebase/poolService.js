@@ -46,17 +46,20 @@ export async function fetchMembership({ firestore }, membershipKey) {
   return readDocument(await getDocFromServer(getMembershipRef(firestore, membershipKey)));
 }
 
-export function subscribeToRoundContributions(
-  { firestore },
-  { poolId, recipientUserId },
-  observer,
-) {
-  const contributionsQuery = query(
+function buildRoundQuery(firestore, { poolId, recipientUserId }) {
+  return query(
     collection(firestore, "contributions"),
     where("poolId", "==", poolId),
     where("recipientUserId", "==", recipientUserId),
   );
-  return subscribeToQuery(contributionsQuery, observer);
+}
+
+export function subscribeToRoundContributions({ firestore }, roundKey, observer) {
+  return subscribeToQuery(buildRoundQuery(firestore, roundKey), observer);
+}
+
+export async function fetchRoundContributions({ firestore }, roundKey) {
+  return readDocuments(await getDocsFromServer(buildRoundQuery(firestore, roundKey)));
 }
 
 export function subscribeToContribution({ firestore }, contributionKey, observer) {

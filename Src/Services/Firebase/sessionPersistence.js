@@ -7,7 +7,7 @@ function encodeKey(key) {
   return key.replace(/[^\w.-]/g, "_");
 }
 
-export function createSessionStorage({ secureStorage, storage }) {
+function createSessionStorage({ secureStorage, storage }) {
   return {
     async getItem(key) {
       // iOS keeps keychain values across a reinstall, but not the app's own storage.

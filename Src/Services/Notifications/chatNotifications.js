@@ -1,9 +1,9 @@
 import { getFormatLocale } from "@rondara/functions/domain/languages";
 
 import { i18n } from "../../Locales/i18n";
-import { findLatestUnread } from "../../Utils/unreadMessages";
+import { findLatestUnread, getUnreadCutoff } from "../../Utils/unreadMessages";
 import { restoreUserId } from "../Firebase/authService";
-import { fetchChatState, fetchMessage } from "../Firebase/chatService";
+import { fetchChatState, fetchIsMuted, fetchMessage } from "../Firebase/chatService";
 import { fetchPool } from "../Firebase/poolService";
 import { fetchProfile } from "../Firebase/userService";
 import { runSerially } from "./serialTasks";
@@ -41,17 +41,21 @@ export function notifyOfNewMessages(
   dependencies,
   { profile, summaries, prefs, visiblePoolId = null, silentUntil = 0 },
 ) {
-  const { storage } = dependencies;
+  const { clock, firebase, storage } = dependencies;
+
   return runSerially(async () => {
     const handledTimes = JSON.parse(await storage.getItem(HANDLED_STORAGE_KEY)) ?? {};
 
     for (const summary of summaries) {
       const poolId = summary.id;
       const poolPrefs = prefs.find((candidate) => candidate.poolId === poolId);
-      const latest = findLatestUnread(summary, poolPrefs, profile);
+      const latest = findLatestUnread(summary, { prefs: poolPrefs, profile, now: clock.now() });
       if (!latest || latest.sentAt <= (handledTimes[poolId] ?? 0)) continue;
 
-      const isSilent = poolPrefs?.muted || poolId === visiblePoolId || latest.sentAt < silentUntil;
+      const isSilent =
+        poolId === visiblePoolId ||
+        latest.sentAt < silentUntil ||
+        (await fetchIsMuted(firebase, { poolId, userId: profile.id }));
       if (!isSilent) await showMessageNotification(dependencies, { profile, poolId, ...latest });
       handledTimes[poolId] = latest.sentAt;
       await storage.setItem(HANDLED_STORAGE_KEY, JSON.stringify(handledTimes));
@@ -66,7 +70,12 @@ export async function checkChatInBackground(dependencies) {
   if (!profile) return;
 
   await i18n.changeLanguage(getFormatLocale(profile.locale, profile.country));
-  const chatState = await fetchChatState(firebase, { userId, listedAfter: clock.now() });
+  const now = clock.now();
+  const chatState = await fetchChatState(firebase, {
+    userId,
+    listedAfter: now,
+    readAfter: getUnreadCutoff(now),
+  });
   await notifyOfNewMessages(dependencies, { profile, ...chatState });
 }
 

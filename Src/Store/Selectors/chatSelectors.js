@@ -1,5 +1,5 @@
 import { findLatestUnread } from "../../Utils/unreadMessages";
-import { selectProfile } from "./sessionSelectors";
+import { selectNow, selectProfile } from "./sessionSelectors";
 
 export function selectChatPrefs(state, poolId) {
   return state.chat.prefs.find((prefs) => prefs.poolId === poolId);
@@ -10,7 +10,8 @@ export function selectLatestUnreadAt(state, poolId) {
   const summary = state.chat.summaries.find(({ id }) => id === poolId);
   const profile = selectProfile(state);
   if (!summary || !profile) return null;
-  return findLatestUnread(summary, selectChatPrefs(state, poolId), profile)?.sentAt ?? null;
+  const prefs = selectChatPrefs(state, poolId);
+  return findLatestUnread(summary, { prefs, profile, now: selectNow(state) })?.sentAt ?? null;
 }
 
 export function selectHasUnreadMessages(state, poolId) {

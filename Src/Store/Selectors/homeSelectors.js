@@ -13,7 +13,7 @@ import { getSwapDeciderId } from "@rondara/functions/domain/swaps";
 import { sortByKey } from "../../Utils/collections";
 import { selectContributionsToConfirm, selectOwnShares } from "./contributionSelectors";
 import { selectActivePools, selectPools, selectSwapRequests } from "./poolSelectors";
-import { selectNow, selectUserId } from "./sessionSelectors";
+import { selectNow, selectToday, selectUserId } from "./sessionSelectors";
 
 function findEarliest(items) {
   return sortByKey(items, ({ round }) => round.dueDate)[0] ?? null;
@@ -43,6 +43,12 @@ export const selectRunningPools = createSelector(
       ({ createdAt }) => -createdAt,
     ),
   ],
+);
+
+/** A date that no due date of an active pool precedes. */
+export const selectEarliestActiveDate = createSelector(
+  [selectActivePools, selectToday],
+  (pools, today) => pools.map(({ startDate }) => startDate).sort()[0] ?? today,
 );
 
 export const selectClosedPools = createSelector([selectPools], (pools) =>

@@ -1,18 +1,17 @@
 import { CONTRIBUTION_STATUS } from "@rondara/functions/domain/constants";
-import { getCurrentRound } from "@rondara/functions/domain/rounds";
-
 import { listRoundContributions } from "./statement";
 
 const { CONFIRMED, SENT, DISPUTED, PENDING } = CONTRIBUTION_STATUS;
 
-/** Plain text of the current round for a messenger, with the payers grouped by status. */
+/** Plain text of one round for a messenger, with the payers grouped by status. */
 export function buildRoundSummary(
-  statement,
+  { pool, round, contributions: unorderedContributions },
   { t, formatDate, formatMoney, formatName, joinPhrases },
 ) {
-  const { pool, now } = statement;
-  const round = getCurrentRound(pool.rounds, now);
-  const contributions = listRoundContributions(statement, round);
+  const contributions = listRoundContributions(
+    { pool, contributions: unorderedContributions },
+    round,
+  );
 
   const heading = [
     joinPhrases(
