@@ -10,6 +10,7 @@ import { deviceAdapters } from "../Src/Services/Device/deviceAdapters";
 import { createSessionPersistence } from "../Src/Services/Firebase/sessionPersistence";
 import { createEmulatorClients } from "./emulatorClients";
 import { browserPersistence, createBrowserAdapters } from "./preview/browserAdapters";
+import { preserveCoveredScreenLayout } from "./preview/coveredScreens";
 import { getFunctionUrl } from "./settings";
 
 const isBrowser = Platform.OS === "web";
@@ -26,5 +27,9 @@ const dependencies = {
   firebase: createEmulatorClients({ host, persistence }),
 };
 
-if (!isBrowser) defineBackgroundChatCheck(dependencies);
+if (isBrowser) {
+  preserveCoveredScreenLayout();
+} else {
+  defineBackgroundChatCheck(dependencies);
+}
 registerRootComponent(() => <App dependencies={dependencies} />);

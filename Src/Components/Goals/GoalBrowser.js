@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from "@rondara/functions/domain/limits";
+import { useDeferredValue } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { useLocale } from "../../Hooks/useLocale";
@@ -12,11 +13,16 @@ import ScrollBody from "../ScrollBody";
 import EventCalendar from "./EventCalendar";
 import IdeaCard from "./IdeaCard";
 
+const VISIBLE_CARD_COUNT = 2;
+
 /** Ideas and the calendar. `onChoose` receives the terms suggested for the chosen goal. */
 export default function GoalBrowser({ currency, onChoose }) {
   const { t, formatDate } = useLocale();
   const { showFailure } = useToast();
   const today = useToday();
+  const ideas = listIdeas(today);
+  // The frame that answers a tap renders only the visible cards.
+  const renderedCardCount = useDeferredValue(ideas.length, VISIBLE_CARD_COUNT);
 
   function chooseGoal(goal) {
     const terms = planTermsForGoal(goal, { today, currency });
@@ -40,7 +46,7 @@ export default function GoalBrowser({ currency, onChoose }) {
         style={styles.carousel}
         contentContainerStyle={styles.cards}
       >
-        {listIdeas(today).map((idea) => (
+        {ideas.slice(0, renderedCardCount).map((idea) => (
           <IdeaCard key={idea.id} idea={idea} currency={currency} onChoose={chooseGoal} />
         ))}
       </ScrollView>

@@ -1,5 +1,5 @@
 import { POOL_STATUS } from "@rondara/functions/domain/constants";
-import { useCallback, useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -32,6 +32,12 @@ function getTabComponents(pool) {
   };
 }
 
+/** Memoized, so that opening a sheet or collapsing the header does not render the list. */
+const TabContent = memo(function TabContent({ tab, ...props }) {
+  const Tab = getTabComponents(props.pool)[tab];
+  return <Tab {...props} />;
+});
+
 export default function PoolDetailScreen({ route: { params }, pool }) {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
@@ -47,19 +53,20 @@ export default function PoolDetailScreen({ route: { params }, pool }) {
   };
   useMembershipSync(pool);
 
-  const tabComponents = getTabComponents(pool);
-  const Tab = tabComponents[tab];
   const OpenSheet = sheet && POOL_SHEETS[sheet.name];
-  const tabOptions = Object.keys(tabComponents).map((value) => ({
+  const tabOptions = Object.keys(getTabComponents(pool)).map((value) => ({
     value,
     label: t(`pool.tabs.${value}`),
     markerLabel: value !== tab && markerLabels[value],
   }));
 
-  function changeTab(nextTab) {
-    setTab(nextTab);
-    expandHeader();
-  }
+  const changeTab = useCallback(
+    (nextTab) => {
+      setTab(nextTab);
+      expandHeader();
+    },
+    [expandHeader],
+  );
 
   return (
     <KeyboardAvoidingView
@@ -79,7 +86,8 @@ export default function PoolDetailScreen({ route: { params }, pool }) {
         }
       >
         <SegmentedControl options={tabOptions} value={tab} onChange={changeTab} />
-        <Tab
+        <TabContent
+          tab={tab}
           pool={pool}
           focusedRoundIndex={params.roundIndex}
           openSheet={openSheet}

@@ -1,5 +1,6 @@
 import { POOL_STATUS } from "@rondara/functions/domain/constants";
 import { getCurrentRound } from "@rondara/functions/domain/rounds";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "../../Components/AppText";
@@ -68,7 +69,7 @@ function useSubtitle(pool, isCollapsed) {
   );
 }
 
-export default function PoolHeader({ pool, isChatOpen, isCollapsed, openSheet }) {
+function PoolHeader({ pool, isChatOpen, isCollapsed, openSheet }) {
   const { t } = useLocale();
   const subtitle = useSubtitle(pool, isCollapsed);
   const action = isChatOpen ? (
@@ -90,6 +91,8 @@ export default function PoolHeader({ pool, isChatOpen, isCollapsed, openSheet })
     </Header>
   );
 }
+
+export default memo(PoolHeader);
 
 const styles = StyleSheet.create({
   seatRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md, marginTop: SPACING.md },

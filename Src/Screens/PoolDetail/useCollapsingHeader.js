@@ -17,5 +17,7 @@ export function useCollapsingHeader(collapsibleHeight) {
     [collapsibleHeight],
   );
 
-  return { isCollapsed, handleScroll, expandHeader: () => setIsCollapsed(false) };
+  const expandHeader = useCallback(() => setIsCollapsed(false), []);
+
+  return { isCollapsed, handleScroll, expandHeader };
 }

@@ -1,4 +1,4 @@
-import { getLocalInstant } from "@rondara/functions/domain/dates";
+import { getCalendarDate, getLocalInstant } from "@rondara/functions/domain/dates";
 import {
   isSlotEnabled,
   listReminderSlots,
@@ -18,8 +18,13 @@ const MAX_SCHEDULED_COUNT = 60;
  * @param shares `{ pool, round, contribution }` of each share that the user owes.
  */
 export function planReminders({ shares, reminderLeadDays, now }) {
-  const reminders = shares
-    .filter(({ contribution }) => needsReminder(contribution))
+  const today = getCalendarDate(now);
+  const upcomingShares = shares.filter(
+    ({ contribution, round }) => needsReminder(contribution) && round.dueDate >= today,
+  );
+  // Twenty pools have hundreds of shares, and only the earliest can have a reminder that fits.
+  const reminders = sortByKey(upcomingShares, ({ round }) => round.dueDate)
+    .slice(0, 2 * MAX_SCHEDULED_COUNT)
     .flatMap(({ pool, round }) =>
       listReminderSlots(round.dueDate, getLocalInstant)
         .filter((slot) => isSlotEnabled(slot, reminderLeadDays) && slot.fireAt > now)
