@@ -4,12 +4,12 @@ import { RADIUS, SPACING, TONES } from "../Theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
-export default function Banner({ icon, message, tone = "warning", style, children }) {
+export default function Banner({ icon, message, tone = "warning", isCompact, style, children }) {
   const { color, backgroundColor } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor }, style]}>
       <Icon name={icon} color={color} />
-      <AppText variant="small" style={styles.message}>
+      <AppText isCompact={isCompact} variant="small" style={styles.message}>
         {message}
       </AppText>
       {children}

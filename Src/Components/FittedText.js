@@ -1,3 +1,4 @@
+import { normalizeLine } from "@rondara/functions/domain/text";
 import { TEXT_VARIANTS } from "../Theme";
 import AppText from "./AppText";
 
@@ -11,7 +12,9 @@ function allowWrapAtSymbol(amountText) {
 /** Shrinks an amount that is longer than `fittingLength` characters. It is never truncated. */
 export default function FittedText({ variant, fittingLength, children, ...props }) {
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
-  const scale = Math.max(MIN_FONT_SIZE / fontSize, Math.min(1, fittingLength / children.length));
+  // An Arabic amount also holds direction marks, which have no width.
+  const visibleLength = normalizeLine(children).length;
+  const scale = Math.max(MIN_FONT_SIZE / fontSize, Math.min(1, fittingLength / visibleLength));
   const style = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (
     <AppText isCompact variant={variant} style={style} {...props}>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import { COLORS, SPACING } from "../Theme";
 import AppText from "./AppText";
@@ -8,7 +8,7 @@ import IconTile from "./IconTile";
 import Touchable from "./Touchable";
 
 // The badge moves under the text when it would leave the text less than this width.
-const MIN_TEXT_WIDTH = 92;
+const MIN_TEXT_WIDTH = 92 * PixelRatio.getFontScale();
 
 /** `children` go at the end. A pressable row with neither them nor a `badge` shows a chevron. */
 export default function ListRow({

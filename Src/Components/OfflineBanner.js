@@ -12,6 +12,7 @@ function OfflineMessage() {
   const accountMessage = count > 0 ? t("offline.bannerQueued", { count }) : t("offline.banner");
   return (
     <Banner
+      isCompact
       icon="cloud-off-outline"
       message={hasAccount ? accountMessage : t("offline.title")}
       style={styles.banner}

@@ -1,5 +1,6 @@
 import { getTextDirection } from "@rondara/functions/domain/languages";
 
+import { StyleSheet } from "react-native";
 import { useDependencies } from "../Hooks/useDependencies";
 import { FONT_FAMILIES } from "../Theme/fonts";
 import AppText from "./AppText";
@@ -10,10 +11,14 @@ export default function UserText({ children, ...props }) {
   const writingDirection = getTextDirection(children);
   const fontFamily = FONT_FAMILIES[writingDirection][props.variant ? "medium" : "regular"];
   return (
-    <DirectionView direction={writingDirection}>
+    <DirectionView direction={writingDirection} style={styles.container}>
       <AppText {...props} style={{ writingDirection, fontFamily }}>
         {children}
       </AppText>
     </DirectionView>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { maxWidth: "100%" },
+});

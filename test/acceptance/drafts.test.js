@@ -70,6 +70,12 @@ describe("the Captain", () => {
     await expectText(/Each person pays: from \$100 to \$75/);
   });
 
+  it("sees the invite link", async () => {
+    await pressButton("Invite");
+
+    await expectText(`https://invite.example.com/join/${(await readDraft()).inviteCode}`);
+  });
+
   it("reopens closed invites", async () => {
     await pressButton("Invite");
     await pressButton("Close invites");

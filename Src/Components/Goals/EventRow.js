@@ -21,6 +21,15 @@ export default function EventRow({ event, onChoose }) {
   const dayCount = countDaysBetween(useToday(), event.date);
   const date = formatDate(event.date);
 
+  const chooseButton = dayCount >= 0 && (
+    <Button
+      variant="link"
+      label={t("ideas.use")}
+      aria-label={t("ideas.useNamed", { name })}
+      onPress={() => onChoose({ ...event, dollarAmount: EVENT_DOLLAR_AMOUNT })}
+    />
+  );
+
   return (
     <ListRow
       icon={icon}
@@ -30,15 +39,7 @@ export default function EventRow({ event, onChoose }) {
         isApproximate ? t("calendar.about", { date }) : date,
         describeDistance(dayCount, t),
       )}
-    >
-      {dayCount >= 0 && (
-        <Button
-          variant="link"
-          label={t("ideas.use")}
-          aria-label={t("ideas.useNamed", { name })}
-          onPress={() => onChoose({ ...event, dollarAmount: EVENT_DOLLAR_AMOUNT })}
-        />
-      )}
-    </ListRow>
+      badge={chooseButton}
+    />
   );
 }

@@ -8,13 +8,21 @@ import MemberAvatar from "../../Components/MemberAvatar";
 import Pill from "../../Components/Pill";
 import StatTiles from "../../Components/StatTiles";
 import { useLocale } from "../../Hooks/useLocale";
+import { useUserId } from "../../Hooks/useSession";
 
-function NetPill({ net, currency }) {
+function NetPill({ balance: { userId, net }, currency }) {
   const { t, formatMoney } = useLocale();
+  const isOwn = useUserId() === userId;
   const amount = formatMoney(Math.abs(net), currency);
-  if (net > 0)
-    return <Pill icon="arrow-down" tone="success" label={t("balances.isOwed", { amount })} />;
-  if (net < 0) return <Pill icon="arrow-up" tone="danger" label={t("balances.owes", { amount })} />;
+
+  if (net > 0) {
+    const label = t(isOwn ? "balances.youAreOwed" : "balances.isOwed", { amount });
+    return <Pill icon="arrow-down" tone="success" label={label} />;
+  }
+  if (net < 0) {
+    const label = t(isOwn ? "balances.youOwe" : "balances.owes", { amount });
+    return <Pill icon="arrow-up" tone="danger" label={label} />;
+  }
   return <Pill icon="equal" tone="neutral" label={t("balances.even")} />;
 }
 
@@ -34,7 +42,7 @@ export default function BalanceCard({ pool, balance }) {
       <ListRow
         leading={<MemberAvatar pool={pool} userId={userId} />}
         title={formatNameOrYou(pool, userId)}
-        badge={!isActive && <NetPill net={balance.net} currency={pool.currency} />}
+        badge={!isActive && <NetPill balance={balance} currency={pool.currency} />}
         style={styles.member}
       />
       <StatTiles

@@ -1,6 +1,6 @@
 import { getTextDirection } from "@rondara/functions/domain/languages";
 import { MAX_MESSAGE_LENGTH } from "@rondara/functions/domain/limits";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 
 import Banner from "../../../Components/Banner";
 import Caption from "../../../Components/Caption";
@@ -14,12 +14,16 @@ import { useIsOnline, useProfile } from "../../../Hooks/useSession";
 import { COLORS, SIZES, SPACING } from "../../../Theme";
 
 const COUNTER_THRESHOLD = 900;
+const VERTICAL_PADDING = 9;
+const LINE_HEIGHT = 26;
 
 export default function Composer({ poolId, onSend }) {
   const { t, direction } = useLocale();
   const isOnline = useIsOnline();
   const { isChatSuspended } = useProfile();
   const { text, setText, sendText } = useComposer(poolId);
+  // A multiline input keeps its grown height when its text is cleared by the app.
+  const emptyHeight = 2 * VERTICAL_PADDING + LINE_HEIGHT * useWindowDimensions().fontScale;
   const length = text.trim().length;
   const isTooLong = length > MAX_MESSAGE_LENGTH;
 
@@ -46,7 +50,7 @@ export default function Composer({ poolId, onSend }) {
           value={text}
           style={[
             styles.input,
-            text === "" && styles.emptyInput,
+            text === "" && { height: emptyHeight },
             getInputTextStyle(text ? getTextDirection(text) : direction),
           ]}
           onChangeText={setText}
@@ -75,13 +79,11 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     maxHeight: 3 * SIZES.touchTarget,
     paddingHorizontal: SPACING.lg,
-    paddingTop: 9,
-    paddingBottom: 9,
+    paddingTop: VERTICAL_PADDING,
+    paddingBottom: VERTICAL_PADDING,
     borderWidth: 1,
     borderColor: COLORS.borderStrong,
     borderRadius: SIZES.touchTarget / 2,
     backgroundColor: COLORS.page,
   },
-  // A multiline input keeps its grown height when its text is cleared by the app.
-  emptyInput: { height: SIZES.touchTarget },
 });

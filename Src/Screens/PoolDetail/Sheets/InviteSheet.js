@@ -4,6 +4,7 @@ import QRCode from "react-native-qrcode-svg";
 
 import AppText from "../../../Components/AppText";
 import Button from "../../../Components/Button";
+import Caption from "../../../Components/Caption";
 import EmptyState from "../../../Components/EmptyState";
 import IconButton from "../../../Components/IconButton";
 import Sheet from "../../../Components/Sheets/Sheet";
@@ -50,6 +51,9 @@ function OpenInvite({ pool }) {
           onPress={() => copyText(pool.inviteCode)}
         />
       </View>
+      <Caption isCentered selectable style={styles.link}>
+        {link}
+      </Caption>
       <Button icon="share-variant" label={t("invite.share")} onPress={shareInvite} />
     </>
   );
@@ -122,6 +126,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.cream,
   },
   code: { flex: 1, fontFamily: FONT_FAMILIES.ltr.bold, letterSpacing: 3, writingDirection: "ltr" },
+  link: { fontFamily: FONT_FAMILIES.ltr.regular, writingDirection: "ltr" },
   controls: {
     flexDirection: "row",
     flexWrap: "wrap",
