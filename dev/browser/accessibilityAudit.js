@@ -15,7 +15,8 @@ function findLayoutProblems() {
       problems.push(`target of ${Math.round(width)}x${Math.round(height)}: ${getName(control)}`);
     }
   }
-  for (const text of [...document.querySelectorAll("[dir=auto]")].filter(isExposed)) {
+  // An input scrolls its text, so it may overflow.
+  for (const text of [...document.querySelectorAll("[dir=auto]:not(input)")].filter(isExposed)) {
     const isEllipsized = getComputedStyle(text).textOverflow === "ellipsis";
     if (!isEllipsized && text.scrollWidth > text.clientWidth + 1) {
       problems.push(`overflowing text: ${getName(text)}`);

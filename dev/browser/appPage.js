@@ -109,6 +109,10 @@ export class AppPage {
     return this.page.getByRole("dialog").first().waitFor({ state: "detached" });
   }
 
+  waitForQueueToDrain() {
+    return this.getText(this.t("status.queued")).waitFor({ state: "detached" });
+  }
+
   async closeSheet() {
     await this.page.getByRole("dialog").last().hover();
     await this.page.mouse.click(8, 8);

@@ -6,6 +6,9 @@ import { exportWebPreview, runProgram, WEB_EXPORT_DIRECTORY } from "./processes.
 
 const EMULATOR_NAMES = ["auth", "firestore", "functions"];
 const CONFIG_PATH = "firebase.local.json";
+// The emulator runs functions on the host's Node, and warns unless the config names that version.
+// Cloud Functions has a runtime for even major versions only.
+const HOST_RUNTIME = `nodejs${Math.min(24, 2 * Math.floor(parseInt(process.versions.node) / 2))}`;
 
 const MAIL_SERVER_COMMAND = "node dev/mail/server.js";
 const WEB_SERVER_COMMAND = `sirv dev/${WEB_EXPORT_DIRECTORY} --single --quiet --host ${LOOPBACK_HOST} --port ${PORTS.webExport}`;
@@ -24,7 +27,10 @@ function writeFunctionSettings() {
 
 function writeEmulatorConfig({ host = LOOPBACK_HOST, extraCodebases = [] }) {
   const config = JSON.parse(readFileSync("firebase.json", "utf8"));
-  config.functions = [config.functions, ...extraCodebases];
+  config.functions = [config.functions, ...extraCodebases].map((codebase) => ({
+    ...codebase,
+    runtime: HOST_RUNTIME,
+  }));
   config.emulators = {
     hub: { host: LOOPBACK_HOST, port: PORTS.hub },
     ui: { enabled: false },
@@ -78,12 +84,4 @@ export async function runWithWebExport(command, options = {}) {
   await requireFreePorts(["webExport"]);
   exportWebPreview();
   executeWithEmulators([command, WEB_SERVER_COMMAND], options);
-}
-
-/** Returns this script's arguments, quoted for a shell. */
-export function getQuotedArguments() {
-  return process.argv
-    .slice(2)
-    .map((argument) => `'${argument}'`)
-    .join(" ");
 }

@@ -1,4 +1,4 @@
-import { getQuotedArguments, runWithBackend, runWithWebExport } from "./emulators.js";
+import { runWithBackend, runWithWebExport } from "./emulators.js";
 import { runProgram } from "./processes.js";
 
 // In band: the test files share one set of emulators, and many of them clear the database.
@@ -7,7 +7,10 @@ const JEST_COMMAND = "jest --runInBand";
 // Each group gets new emulators, because a listener that one test abandons slows every later write.
 const BACKEND_PROJECT_GROUPS = ["rules functions faults", "ios", "android"];
 
-const jestArguments = getQuotedArguments();
+const jestArguments = process.argv
+  .slice(2)
+  .map((argument) => `'${argument}'`)
+  .join(" ");
 if (jestArguments) {
   await runWithWebExport(`${JEST_COMMAND} ${jestArguments}`);
 } else {
