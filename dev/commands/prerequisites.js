@@ -5,7 +5,7 @@ import { findChromiumPath } from "../browser/chromiumPath.js";
 import { PORTS } from "../settings.js";
 
 const EMULATOR_PROGRAMS = {
-  java: "Java 17 or later",
+  java: "Java 21",
   firebase: "the Firebase CLI (npm install --global firebase-tools@14)",
 };
 

@@ -75,6 +75,10 @@ async function captureModeration(app) {
     await app.pressButton("moderation.refresh");
     await app.capture("reports-loading");
   });
+  await app.openTab("moderation.statuses.open");
+  await app.pressButton("moderation.actions.suspendSender");
+  await app.waitForText("moderation.actions.restoreSender");
+  await app.capture("reports-decided");
 }
 
 export async function captureAccountScenes(openApp) {

@@ -1,8 +1,6 @@
-// Usage: npm run screenshots [-- --language ar --scenes pools]
+// Captures the scenes of one language. Arguments: the language, and optionally scene names.
 import { mkdirSync } from "node:fs";
-import { parseArgs } from "node:util";
-
-import { listDocuments, mergeDocuments, resetRateLimits } from "../backend/database.js";
+import { mergeDocuments, resetRateLimits } from "../backend/database.js";
 import { auditPage } from "../browser/accessibilityAudit.js";
 import { AppPage, PHONE_VIEWPORT } from "../browser/appPage.js";
 import { launchBrowser } from "../browser/launch.js";
@@ -11,14 +9,17 @@ import { OUTPUT_DIRECTORY } from "../settings.js";
 import { captureAccountScenes } from "./accountScenes.js";
 import { captureDraftScenes } from "./draftScenes.js";
 import { captureOnboardingScenes } from "./onboardingScenes.js";
+import { captureOutcomeScenes } from "./outcomeScenes.js";
 import { capturePoolScenes } from "./poolScenes.js";
 import { captureStateScenes } from "./stateScenes.js";
 
-const VARIANTS = [
-  { language: "en", country: "US", viewport: PHONE_VIEWPORT },
-  { language: "ar", country: "EG", viewport: PHONE_VIEWPORT },
-  { language: "fr", country: "FR", viewport: { width: 320, height: 568 } },
-];
+const VARIANTS = {
+  en: { country: "US", viewport: PHONE_VIEWPORT },
+  ar: { country: "EG", viewport: PHONE_VIEWPORT },
+  fr: { country: "FR", viewport: { width: 320, height: 568 } },
+  es: { country: "MX", viewport: { width: 430, height: 932 } },
+  pt: { country: "BR", viewport: { width: 360, height: 740 } },
+};
 
 const SCENES = {
   onboarding: captureOnboardingScenes,
@@ -26,13 +27,13 @@ const SCENES = {
   pools: capturePoolScenes,
   account: captureAccountScenes,
   states: captureStateScenes,
+  outcomes: captureOutcomeScenes,
 };
 
 const ANIMATION_SETTLE_MS = 550;
 
-const options = parseArgs({
-  options: { language: { type: "string" }, scenes: { type: "string" } },
-}).values;
+const [language, sceneList] = process.argv.slice(2);
+const { country, viewport } = VARIANTS[language];
 
 async function saveScreenshot(page, path) {
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
@@ -44,7 +45,7 @@ async function saveScreenshot(page, path) {
 }
 
 /** Passes `openApp(user?)` to the scene. The app that it returns has a `capture(name)` method. */
-async function runScene(browser, { language, country, viewport }, sceneName) {
+async function runScene(browser, sceneName) {
   const directory = `${OUTPUT_DIRECTORY}/screenshots/${language}`;
   const pages = [];
   let screenshotCount = 0;
@@ -77,15 +78,9 @@ async function runScene(browser, { language, country, viewport }, sceneName) {
   console.log(`${directory}: ${screenshotCount} ${sceneName} screenshots`);
 }
 
-if ((await listDocuments("users", { email: "maya@example.com" })).length === 0)
-  await seedSampleData();
-
+await seedSampleData();
 const browser = await launchBrowser();
-for (const variant of VARIANTS.filter(
-  ({ language }) => language === (options.language ?? language),
-)) {
-  for (const sceneName of options.scenes?.split(",") ?? Object.keys(SCENES)) {
-    await runScene(browser, variant, sceneName);
-  }
+for (const sceneName of sceneList?.split(",") ?? Object.keys(SCENES)) {
+  await runScene(browser, sceneName);
 }
 await browser.close();
