@@ -9,7 +9,7 @@ import { findRecipientRound, isRoundPayable } from "./rounds.js";
 const { SEND, CONFIRM, DISPUTE, UNDO } = CONTRIBUTION_ACTION;
 const { PENDING, SENT, CONFIRMED, DISPUTED, PAPER } = CONTRIBUTION_STATUS;
 
-export const UNDO_WINDOW_MS = 10 * MINUTE_MS;
+const UNDO_WINDOW_MS = 10 * MINUTE_MS;
 
 const PENDING_FIELDS = {
   status: PENDING,

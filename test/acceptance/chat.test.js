@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 
-import { addMessages } from "../../dev/backend/chat";
+import { addMessages, addMessagesSerially } from "../../dev/backend/chat";
 import { listDocuments, mergeDocuments } from "../../dev/backend/database";
 import { createDraftPool } from "../../dev/backend/pools";
 import * as chatService from "../../Src/Services/Firebase/chatService";
-import { renderPool, setConnected } from "../support/native/renderApp";
+import { closeApp, renderPool, setConnected } from "../support/native/renderApp";
 import { expectNoText, expectStoredFields, expectText } from "../support/native/screenAssertions";
 import {
   performAccessibilityAction,
@@ -102,6 +102,18 @@ it("reports a message with a reason", async () => {
     () => listDocuments("reports", { poolId: pool.poolId }),
     [{ reason: "scam", message: { text: "Buy now" } }],
   );
+});
+
+it("loads past a page that holds only blocked messages", async () => {
+  const { poolId, captain, members } = pool;
+  await closeApp();
+  await addMessages(poolId, [{ sender: captain, text: "Hello", sentAt: Date.now() - 60_000 }]);
+  await addMessagesSerially(poolId, Array(50).fill({ sender: members[1], text: "Buy now" }));
+  await mergeDocuments("users", [{ id: captain.id, blockedUserIds: [members[1].id] }]);
+
+  await renderPool(captain, /^Chat/);
+
+  await expectText("Hello");
 });
 
 it("replaces the composer of a suspended user", async () => {

@@ -1,6 +1,7 @@
 import { act, waitFor } from "@testing-library/react-native";
 
 import { callFunction } from "../../dev/backend/callables";
+import { readDocument } from "../../dev/backend/database";
 import {
   cancelPool,
   createActivePool,
@@ -12,7 +13,6 @@ import { createTestUser } from "../../dev/backend/users";
 import { renderHome, setConnected, spendTimeInBackground } from "../support/native/renderApp";
 import { expectNoText, expectStoredFields, expectText } from "../support/native/screenAssertions";
 import { pressButton, pressControl, pressTab, recordOwnShare } from "../support/native/userActions";
-import { readDocument } from "../../dev/backend/database";
 
 let device;
 

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { callFunction } from "../../dev/backend/callables";
 
 import { createCompletedPool } from "../../dev/backend/contributions";
 import { mergeDocuments, readDocument } from "../../dev/backend/database";
@@ -6,7 +7,12 @@ import { createActivePool, readMembership } from "../../dev/backend/pools";
 import { createFakeDevice } from "../support/native/fakeDevice";
 import { launchApp, renderPool, renderSettings } from "../support/native/renderApp";
 import { expectStoredFields, expectText } from "../support/native/screenAssertions";
-import { pressButton, pressControl, typeText } from "../support/native/userActions";
+import {
+  choosePickerValue,
+  pressButton,
+  pressControl,
+  typeText,
+} from "../support/native/userActions";
 
 describe("on Welcome", () => {
   it("defaults to the device's language", async () => {
@@ -74,6 +80,36 @@ describe("in Settings", () => {
 
     await expectStoredFields(readOwnMembership, {
       paymentMethods: [{ type: "mpesa", details: "0712 345678" }],
+    });
+  });
+
+  it("changes the country", async () => {
+    await pressButton("Name and country");
+    await choosePickerValue("Country", "MX");
+    await pressButton("Save");
+
+    await expectStoredFields(readUser, { country: "MX" });
+  });
+
+  describe("a saved payment method", () => {
+    beforeEach(async () => {
+      const paymentMethods = [{ type: "pix", details: "old-key" }];
+      await act(() => callFunction(pool.captain, "savePaymentMethods", { paymentMethods }));
+      await pressButton("How to pay me");
+      await pressButton(/old-key/);
+    });
+
+    it("can be edited", async () => {
+      await typeText("Pix key", "new-key");
+      await pressButton("Save");
+
+      await expectStoredFields(readOwnMembership, { paymentMethods: [{ details: "new-key" }] });
+    });
+
+    it("can be removed", async () => {
+      await pressButton("Remove");
+
+      await expectStoredFields(readOwnMembership, { paymentMethods: [] });
     });
   });
 

@@ -1,4 +1,4 @@
-import { addMessages } from "../../dev/backend/chat.js";
+import { addMessages, addMessagesSerially } from "../../dev/backend/chat.js";
 import { listDocuments } from "../../dev/backend/database.js";
 import { waitUntil } from "../../dev/backend/polling.js";
 import { createDraftPool } from "../../dev/backend/pools.js";
@@ -62,7 +62,7 @@ it("scrolls through three pages without a jump", async () => {
     text: `Message ${index}.`,
     sentAt: Date.now() - 200_000 + 1000 * index,
   });
-  await addMessages(poolId, Array.from({ length: 120 }, buildMessage));
+  await addMessagesSerially(poolId, Array.from({ length: 120 }, buildMessage));
   const app = await openChatAs(reader);
   await app.getText("Message 119.").hover();
   const seenIndexes = [119];

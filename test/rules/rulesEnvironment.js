@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { doc, setDoc, setLogLevel } from "firebase/firestore";
 
-export const ROLES = [
+const ROLES = [
   "owner",
   "captain",
   "member",

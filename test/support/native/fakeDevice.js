@@ -30,7 +30,7 @@ export function createFakeStorage(initialEntries = []) {
   };
 }
 
-export function createFakeSecureStorage() {
+function createFakeSecureStorage() {
   const storage = createFakeStorage();
   return {
     ...storage,
