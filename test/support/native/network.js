@@ -1,10 +1,13 @@
 // Gives the Firebase SDK a real fetch and XMLHttpRequest, so that it reaches the emulators.
 import { Agent } from "node:http";
+import { createConnection } from "node:net";
 
 import NodeXmlHttpRequest from "xhr2";
 
 // With keep-alive, a request can stall on a socket that the emulator has closed.
 const httpAgent = new Agent({ keepAlive: false });
+// A long poll that starts after the last test must not keep Jest running.
+httpAgent.createConnection = (options) => createConnection(options).unref();
 NodeXmlHttpRequest.nodejsSet({ httpAgent });
 
 class XmlHttpRequest extends NodeXmlHttpRequest {
