@@ -1,5 +1,5 @@
 // Captures the scenes of one language. Arguments: the language, and optionally scene names.
-import { mkdirSync } from "node:fs";
+import { mkdirSync, rmSync } from "node:fs";
 import { mergeDocuments, resetRateLimits } from "../backend/database.js";
 import { auditPage } from "../browser/accessibilityAudit.js";
 import { AppPage, PHONE_VIEWPORT } from "../browser/appPage.js";
@@ -34,6 +34,7 @@ const ANIMATION_SETTLE_MS = 550;
 
 const [language, sceneList] = process.argv.slice(2);
 const { country, viewport } = VARIANTS[language];
+const directory = `${OUTPUT_DIRECTORY}/screenshots/${language}`;
 
 async function saveScreenshot(page, path) {
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
@@ -46,10 +47,8 @@ async function saveScreenshot(page, path) {
 
 /** Passes `openApp(user?)` to the scene. The app that it returns has a `capture(name)` method. */
 async function runScene(browser, sceneName) {
-  const directory = `${OUTPUT_DIRECTORY}/screenshots/${language}`;
   const pages = [];
   let screenshotCount = 0;
-  mkdirSync(directory, { recursive: true });
 
   async function openApp(user) {
     const app = await AppPage.open(browser, {
@@ -78,6 +77,8 @@ async function runScene(browser, sceneName) {
   console.log(`${directory}: ${screenshotCount} ${sceneName} screenshots`);
 }
 
+rmSync(directory, { recursive: true, force: true });
+mkdirSync(directory, { recursive: true });
 await seedSampleData();
 const browser = await launchBrowser();
 for (const sceneName of sceneList?.split(",") ?? Object.keys(SCENES)) {
