@@ -12,6 +12,9 @@ export const REMINDER_CHANNEL_ID = "reminders";
 
 // iOS keeps at most 64 pending notifications. Later reminders are scheduled on a later start.
 const MAX_SCHEDULED_COUNT = 60;
+// Only the shares with the earliest due dates can have a reminder among those scheduled. The margin
+// is for shares due within the lead time, one a pool, whose first or last reminder has passed.
+const MAX_CANDIDATE_SHARE_COUNT = 2 * MAX_SCHEDULED_COUNT;
 
 /**
  * Returns the reminders that should be scheduled, soonest first.
@@ -22,9 +25,8 @@ export function planReminders({ shares, reminderLeadDays, now }) {
   const upcomingShares = shares.filter(
     ({ contribution, round }) => needsReminder(contribution) && round.dueDate >= today,
   );
-  // Twenty pools have hundreds of shares, and only the earliest can have a reminder that fits.
   const reminders = sortByKey(upcomingShares, ({ round }) => round.dueDate)
-    .slice(0, 2 * MAX_SCHEDULED_COUNT)
+    .slice(0, MAX_CANDIDATE_SHARE_COUNT)
     .flatMap(({ pool, round }) =>
       listReminderSlots(round.dueDate, getLocalInstant)
         .filter((slot) => isSlotEnabled(slot, reminderLeadDays) && slot.fireAt > now)

@@ -23,8 +23,7 @@ const COLUMNS = [
 ];
 
 /** One row per contribution, with ISO dates and ASCII digits so that a spreadsheet can compute. */
-export function buildStatementCsv(statement, { t, locale, formatName }) {
-  const { pool } = statement;
+export function buildStatementCsv({ pool, contributions }, { t, locale, formatName }) {
   const decimalSeparator = getDecimalSeparator(locale);
   const amount = formatAmountInput(pool.amount, {
     currency: pool.currency,
@@ -32,7 +31,7 @@ export function buildStatementCsv(statement, { t, locale, formatName }) {
   }).replace(".", decimalSeparator);
 
   const rows = pool.rounds.flatMap((round) =>
-    listRoundContributions(statement, round).map(
+    listRoundContributions(pool, contributions, round).map(
       ({ payerUserId, status, method, sentAt, confirmedAt, note }) => [
         pool.name,
         round.index + 1,

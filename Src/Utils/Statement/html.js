@@ -69,8 +69,7 @@ function renderBalances({ pool, contributions, now }, { t, formatMoney, formatNa
   return balancesTable + transfersTable;
 }
 
-function renderRound(statement, round, { t, formatDate, formatName, joinPhrases }) {
-  const { pool } = statement;
+function renderRound({ pool, contributions }, round, { t, formatDate, formatName, joinPhrases }) {
   const formatInstant = (instant) => instant && formatDate(getCalendarDate(instant), "medium");
   return renderTable(
     joinPhrases(
@@ -81,7 +80,7 @@ function renderRound(statement, round, { t, formatDate, formatName, joinPhrases 
     ["payer", "status", "method", "sentAt", "confirmedAt", "note"].map((column) =>
       t(`statement.columns.${column}`),
     ),
-    listRoundContributions(statement, round).map(
+    listRoundContributions(pool, contributions, round).map(
       ({ payerUserId, status, method, sentAt, confirmedAt, note }) => [
         formatName(pool, payerUserId),
         t(`statement.statuses.${status}`),

@@ -5,13 +5,10 @@ const { CONFIRMED, SENT, DISPUTED, PENDING } = CONTRIBUTION_STATUS;
 
 /** Plain text of one round for a messenger, with the payers grouped by status. */
 export function buildRoundSummary(
-  { pool, round, contributions: unorderedContributions },
+  { pool, round, contributions },
   { t, formatDate, formatMoney, formatName, joinPhrases },
 ) {
-  const contributions = listRoundContributions(
-    { pool, contributions: unorderedContributions },
-    round,
-  );
+  const orderedContributions = listRoundContributions(pool, contributions, round);
 
   const heading = [
     joinPhrases(
@@ -27,7 +24,7 @@ export function buildRoundSummary(
   const groups = [CONFIRMED, SENT, DISPUTED, PENDING]
     .map((status) => [
       t(`statement.statuses.${status}`),
-      ...contributions
+      ...orderedContributions
         .filter((contribution) => contribution.status === status)
         .map(({ payerUserId }) => `• ${formatName(pool, payerUserId)}`),
     ])

@@ -3,7 +3,8 @@ import { getCalendarDate } from "@rondara/functions/domain/dates";
 
 import { sortByKey } from "../collections";
 
-export function listRoundContributions({ pool, contributions }, round) {
+/** Returns the `contributions` that belong to `round`, in the turn order of their payers. */
+export function listRoundContributions(pool, contributions, round) {
   return sortByKey(
     contributions.filter(({ recipientUserId }) => recipientUserId === round.recipientUserId),
     ({ payerUserId }) => pool.memberIds.indexOf(payerUserId),

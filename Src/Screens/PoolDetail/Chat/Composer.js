@@ -15,7 +15,7 @@ import { COLORS, SIZES, SPACING } from "../../../Theme";
 
 const COUNTER_THRESHOLD = 900;
 const VERTICAL_PADDING = 9;
-const LINE_HEIGHT = 26;
+const EMPTY_CONTENT_HEIGHT = 26;
 
 export default function Composer({ poolId, onSend }) {
   const { t, direction } = useLocale();
@@ -23,7 +23,7 @@ export default function Composer({ poolId, onSend }) {
   const { isChatSuspended } = useProfile();
   const { text, setText, sendText } = useComposer(poolId);
   // A multiline input keeps its grown height when its text is cleared by the app.
-  const emptyHeight = 2 * VERTICAL_PADDING + LINE_HEIGHT * useWindowDimensions().fontScale;
+  const emptyHeight = 2 * VERTICAL_PADDING + EMPTY_CONTENT_HEIGHT * useWindowDimensions().fontScale;
   const length = text.trim().length;
   const isTooLong = length > MAX_MESSAGE_LENGTH;
 
