@@ -1,12 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { reportMessage, saveChatPrefs, subscribeToIsMuted } from "../Services/Firebase/chatService";
 import {
-  selectChatPrefs,
   selectHasUnreadMessages,
+  selectIsChatMuted,
   selectLatestUnreadAt,
 } from "../Store/Selectors/chatSelectors";
 import { selectIsAppVisible } from "../Store/Selectors/sessionSelectors";
@@ -16,6 +16,7 @@ import {
   outboxMessageRemoved,
   visibleChatChanged,
 } from "../Store/Slices/chatSlice";
+import { muteReceived } from "../Store/Slices/poolDetailsSlice";
 import { sortByKey } from "../Utils/collections";
 import { useDependencies } from "./useDependencies";
 import { useFeed } from "./useFeed";
@@ -125,11 +126,11 @@ export function useMute(poolId) {
   const { firebase } = useDependencies();
   const { showError } = useToast();
   const userId = useUserId();
-  const cachedPrefs = useSelector((state) => selectChatPrefs(state, poolId));
-  const [isMuted, setIsMuted] = useState(cachedPrefs?.muted === true);
-  useSubscription(subscribeToIsMuted, { poolId, userId }, { onData: setIsMuted });
+  const dispatch = useDispatch();
+  const storeIsMuted = (isMuted) => dispatch(muteReceived({ poolId, isMuted }));
+  useSubscription(subscribeToIsMuted, { poolId, userId }, { onData: storeIsMuted });
   return {
-    isMuted,
+    isMuted: useSelector((state) => selectIsChatMuted(state, poolId)),
     setMuted: (muted) => saveChatPrefs(firebase, { poolId, userId, muted }).catch(showError),
   };
 }

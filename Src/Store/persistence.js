@@ -13,8 +13,8 @@ import { poolDetailsSlice } from "./Slices/poolDetailsSlice";
 import { queueSlice } from "./Slices/queueSlice";
 import { sessionSlice } from "./Slices/sessionSlice";
 
-// To change the shape of a persisted slice, raise its `version` and add a function for that
-// version to its `migrations`. test/fixtures holds a stored state of each released version.
+// To change a persisted slice other than by adding an optional field, raise its `version` and add a
+// function for that version to its `migrations`. test/fixtures holds a stored state of each version.
 const PERSISTED_SLICES = [
   { slice: deviceSlice, version: 1 },
   { slice: sessionSlice, version: 1 },

@@ -2,9 +2,10 @@ import version1Entries from "../../test/fixtures/deviceStorage.v1.json";
 import { createFakeDevice, createFakeStorage } from "../../test/support/native/fakeDevice";
 import { openStore } from "../../test/support/native/testStore";
 import { listIndexes } from "../Utils/collections";
+import { selectIsChatMuted } from "./Selectors/chatSelectors";
 import { selectOwnShares } from "./Selectors/contributionSelectors";
 import { poolsReceived } from "./Slices/homeSlice";
-import { feedReceived, poolOpened } from "./Slices/poolDetailsSlice";
+import { feedReceived, muteReceived, poolOpened } from "./Slices/poolDetailsSlice";
 import { actionQueued } from "./Slices/queueSlice";
 
 const VERSION_1_USER_ID = JSON.parse(JSON.parse(version1Entries["persist:session"]).userId);
@@ -70,6 +71,12 @@ it("stores only the most recently opened pool details that fit the budget", asyn
   const { poolDetails } = await reopenAfter(actions);
 
   expect(Object.keys(poolDetails.byPoolId)).toEqual(["pool9", "pool8"]);
+});
+
+it("keeps the mute of a chat that has no recent chatPrefs", async () => {
+  const state = await reopenAfter([muteReceived({ poolId: "pool", isMuted: true })]);
+
+  expect(selectIsChatMuted(state, "pool")).toBe(true);
 });
 
 it("drops a closed pool before a running one when both exceed the budget", async () => {

@@ -1,8 +1,14 @@
 import { findLatestUnread } from "../../Utils/unreadMessages";
+import { selectPoolDetail } from "./poolSelectors";
 import { selectNow, selectProfile } from "./sessionSelectors";
 
-export function selectChatPrefs(state, poolId) {
+function selectChatPrefs(state, poolId) {
   return state.chat.prefs.find((prefs) => prefs.poolId === poolId);
+}
+
+/** A pool's detail has `isMuted` once its chat has been opened. Home has only recent chatPrefs. */
+export function selectIsChatMuted(state, poolId) {
+  return selectPoolDetail(state, poolId)?.isMuted ?? selectChatPrefs(state, poolId)?.muted === true;
 }
 
 /** Returns the `sentAt` of the newest unread message of the pool, or null. */

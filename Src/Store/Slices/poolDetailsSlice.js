@@ -42,6 +42,9 @@ export const poolDetailsSlice = createSlice({
       memberships[membership.userId] = reuseIfEqual(memberships[membership.userId], membership);
     },
     contributionsReceived: (state, { payload }) => storeContributions(state, payload),
+    muteReceived(state, { payload: { poolId, isMuted } }) {
+      getDetail(state, poolId).isMuted = isMuted;
+    },
     feedReceived(state, { payload: { poolId, feedName, items } }) {
       const { feeds } = getDetail(state, poolId);
       feeds[feedName] = reuseIfEqual(feeds[feedName], items.slice(0, CACHED_FEED_LENGTH));
@@ -65,5 +68,6 @@ export const {
   membershipsReceived,
   membershipReceived,
   contributionsReceived,
+  muteReceived,
   feedReceived,
 } = poolDetailsSlice.actions;
