@@ -52,19 +52,21 @@ async function captureFailedMessage(app) {
   });
 }
 
-async function captureUnavailablePool(openApp) {
-  const { poolId, members } = await createDraftPool({ memberCount: 2 });
-  const app = await openApp(members[1]);
-  await openPool(app, "Family Tanda");
+async function captureMemberInvite(app) {
   await app.pressButton("invite.open");
   await app.capture("member-invite");
   await app.pressButton("invite.copyCode");
   await app.capture("copied-toast");
   await app.closeSheet();
-  await callFunction(members[1], "leavePool", { poolId });
+}
+
+async function captureUnavailablePool(app, { poolId, members: [, user] }) {
+  await callFunction(user, "leavePool", { poolId });
   await app.waitForText("pool.unavailableTitle");
   await app.capture("pool-unavailable");
+}
 
+async function captureProfileLoading(app) {
   await runWithStalledService(app, "firestore", async () => {
     await app.page.addInitScript(() => localStorage.removeItem("persist:session"));
     await app.page.reload();
@@ -83,5 +85,10 @@ export async function captureOutcomeScenes(openApp) {
   await captureRollback(app, pool);
   await captureFailedMessage(app);
 
-  await captureUnavailablePool(openApp);
+  const draft = await createDraftPool({ memberCount: 2 });
+  const draftApp = await openApp(draft.members[1]);
+  await openPool(draftApp, "Family Tanda");
+  await captureMemberInvite(draftApp);
+  await captureUnavailablePool(draftApp, draft);
+  await captureProfileLoading(draftApp);
 }
