@@ -1,7 +1,7 @@
 // `now`, `opensAt` and `overdueAt` are epoch milliseconds. The server derives the last two from
 // the pool's time zone, so every member sees a round open and become overdue at the same instant.
 import { ROUND_STATUS } from "./constants.js";
-import { DAY_MS } from "./durations.js";
+import { addCalendarDays, countDaysBetween, getCalendarDate, getLocalInstant } from "./dates.js";
 
 export function isRoundSettled(round) {
   return round.settledAt !== null;
@@ -21,9 +21,13 @@ export function isRoundOverdue(round, now) {
   return !isRoundSettled(round) && now >= round.overdueAt;
 }
 
-/** Counts days in the pool's time zone: 0 on the due date, and negative once overdue. */
-export function countDaysUntilDue(round, now) {
-  return Math.ceil((round.overdueAt - now) / DAY_MS) - 1;
+/**
+ * Counts days in the pool's time zone: 0 on the due date, and negative once overdue. A phone may not
+ * know that zone by name, so it is taken as the host's, shifted by their offset at `overdueAt`.
+ */
+export function countDaysUntilDue({ dueDate, overdueAt }, now) {
+  const zoneOffsetMs = getLocalInstant(addCalendarDays(dueDate, 1), 0) - overdueAt;
+  return countDaysBetween(getCalendarDate(now + zoneOffsetMs), dueDate);
 }
 
 export function isPaperRound(pool, round) {

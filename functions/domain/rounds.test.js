@@ -1,4 +1,10 @@
-import { getCurrentRound, getRoundStatus, isRoundOverdue, isRoundPayable } from "./rounds.js";
+import {
+  countDaysUntilDue,
+  getCurrentRound,
+  getRoundStatus,
+  isRoundOverdue,
+  isRoundPayable,
+} from "./rounds.js";
 
 function buildRounds(settledIndexes = []) {
   return [0, 1, 2].map((index) => ({
@@ -41,4 +47,26 @@ it.each([
   const rounds = buildRounds([0]);
 
   expect(isRoundPayable(rounds, rounds[index], 5)).toBe(expected);
+});
+
+// The host's zone is Los Angeles, where daylight saving time starts on 14 March 2027.
+it.each([
+  ["2027-03-12T23:30-08:00", 8],
+  ["2027-03-13T00:30-08:00", 7],
+  ["2027-03-20T23:59-07:00", 0],
+  ["2027-03-21T00:00-07:00", -1],
+])("counts the days from %s to 20 March in the host's zone as %d", (time, expectedCount) => {
+  const round = { dueDate: "2027-03-20", overdueAt: Date.parse("2027-03-21T00:00-07:00") };
+
+  expect(countDaysUntilDue(round, Date.parse(time))).toBe(expectedCount);
+});
+
+it.each([
+  ["2027-06-19T23:59+05:30", 1],
+  ["2027-06-20T00:00+05:30", 0],
+  ["2027-06-21T00:00+05:30", -1],
+])("counts the days from %s to 20 June in another zone as %d", (time, expectedCount) => {
+  const round = { dueDate: "2027-06-20", overdueAt: Date.parse("2027-06-21T00:00+05:30") };
+
+  expect(countDaysUntilDue(round, Date.parse(time))).toBe(expectedCount);
 });
