@@ -31,6 +31,8 @@ const SCENES = {
 };
 
 const ANIMATION_SETTLE_MS = 550;
+// Home's tasks can arrive after its pools, and push a row out of the virtualized list.
+const HOME_SETTLE_MS = 1000;
 
 const [language, sceneList] = process.argv.slice(2);
 const { country, viewport } = VARIANTS[language];
@@ -68,6 +70,7 @@ async function runScene(browser, sceneName) {
       await resetRateLimits();
       await app.signIn(user.email);
       await app.waitForText("navigation.pools");
+      await app.page.waitForTimeout(HOME_SETTLE_MS);
     }
     return app;
   }
