@@ -9,17 +9,21 @@ module.exports = class NativeTestEnvironment extends TestEnvironment {
   async setup() {
     await super.setup();
     this.global.nodeFetchGlobals = { fetch, Headers, Request, Response };
-    // A deleted Firebase app can still retry a request, which would keep Jest running for a minute.
-    this.global.setTimeout = (...args) => {
-      const timer = setTimeout(...args);
-      this.timers.push(timer);
-      if (this.isTornDown) clearTimeout(timer);
-      return timer;
-    };
+    // A closed app's timers would keep Jest running: Firebase retries a request for up to a minute,
+    // and redux-persist stops its write interval up to a second after the last change.
+    this.global.setTimeout = (...args) => this.trackTimer(setTimeout(...args));
+    this.global.setInterval = (...args) => this.trackTimer(setInterval(...args));
+  }
+
+  trackTimer(timer) {
+    this.timers.push(timer);
+    if (this.isTornDown) clearTimeout(timer);
+    return timer;
   }
 
   async teardown() {
     this.isTornDown = true;
+    // clearTimeout also clears an interval.
     this.timers.forEach((timer) => clearTimeout(timer));
     await super.teardown();
   }
