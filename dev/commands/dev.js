@@ -22,6 +22,10 @@ const expoCommand = `expo start --host ${lan ? "lan" : "localhost"} --port ${POR
 await requireFreePorts(["expo"]);
 await runWithBackend(`node dev/commands/seed.js && ${expoCommand}`, {
   host: lan ? "0.0.0.0" : LOOPBACK_HOST,
-
-  environment: { PRINT_EMAILS: "1", REACT_NATIVE_PACKAGER_HOSTNAME: publicHost },
+  environment: {
+    PRINT_EMAILS: "1",
+    REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
+    // Without it, `expo start` downloads React Native's desktop debugger.
+    EXPO_UNSTABLE_HEADLESS: "1",
+  },
 });
