@@ -32,6 +32,25 @@ async function captureOfflineStates(app) {
   await app.capture("join-offline");
 }
 
+async function captureMutedChatOffline(openApp) {
+  const pool = await createActivePool();
+  const app = await openApp(pool.members[1]);
+  await openPool(app, "Family Tanda");
+  await app.openTab("pool.tabs.chat");
+  await app.waitForText("chat.emptyTitle");
+  await app.pressButton("chat.mute");
+  await app.page.waitForFunction(() => /isMuted\W+true/.test(localStorage["persist:poolDetails"]));
+
+  await runWithStalledService(app, "firestore", async () => {
+    await app.page.reload();
+    await openPool(app, "Family Tanda");
+    await app.setOffline(true);
+    await app.openTab("pool.tabs.chat");
+    await app.getControl("button", "chat.unmute").waitFor();
+    await app.capture("chat-muted-offline");
+  });
+}
+
 async function captureLimits(openApp) {
   const members = (await createTestUsers(30)).reverse();
   const name = "Association des commerçantes du quartier";
@@ -74,5 +93,6 @@ export async function captureStateScenes(openApp) {
   await app.capture("celebration");
   await app.getText(app.t("celebration.round")).waitFor({ state: "detached" });
   await captureOfflineStates(app);
+  await captureMutedChatOffline(openApp);
   await captureLimits(openApp);
 }
