@@ -42,7 +42,7 @@ function EmailForm({ onCodeSent }) {
         isLeftToRight
         label={t("welcome.email")}
         icon="email-outline"
-        placeholder="name@example.com"
+        placeholder={t("welcome.emailPlaceholder")}
         inputMode="email"
         autoCapitalize="none"
         autoComplete="email"
